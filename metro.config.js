@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// In a browser, expo-sqlite runs SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+// With inline requires, a module is evaluated at its first use and not at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;
