@@ -1,3 +1,9 @@
+import { Appearance, AppState, Linking } from 'react-native';
+import {
+  getCurrencies,
+  getLocales,
+  uses24HourClock,
+} from 'react-native-localize';
 import type { PhoneLocale } from '../types/settings';
 
 export interface Phone {
@@ -9,3 +15,20 @@ export interface Phone {
   /** Resolves once what was just dispatched is on the screen. */
   afterPaint(): Promise<void>;
 }
+
+export const systemPhone: Phone = {
+  locale: () => ({
+    languageTags: getLocales().map(({ languageTag }) => languageTag),
+    currency: getCurrencies()[0] ?? null,
+    uses24HourClock: uses24HourClock(),
+  }),
+  openSettings: () => Linking.openSettings(),
+  setColorScheme: scheme =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+  afterPaint: () =>
+    new Promise(resolve => {
+      // No frame comes while the app is out of sight.
+      if (AppState.currentState === 'background') resolve();
+      else requestAnimationFrame(() => setTimeout(resolve, 0));
+    }),
+};

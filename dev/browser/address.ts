@@ -1,0 +1,34 @@
+/** The first of each is what holds without the parameter. */
+export const CHOICES = {
+  notifications: ['granted', 'denied'],
+  camera: ['granted', 'denied', 'unavailable'],
+  cloud: ['working', 'offline', 'signed-out', 'refusing', 'breaks-midway'],
+  unlock: ['unlocked', 'refused', 'unavailable'],
+} as const;
+
+export type ChoiceName = keyof typeof CHOICES;
+export type Parameter = ChoiceName | 'sample' | 'fail';
+
+export const parameter = (name: Parameter) =>
+  new URLSearchParams(location.search).get(name) ?? '';
+
+/** An empty value removes the parameter. */
+export const setParameter = (name: Parameter, value: string) => {
+  const address = new URL(location.href);
+  if (value) address.searchParams.set(name, value);
+  else address.searchParams.delete(name);
+  history.replaceState(null, '', address);
+  dispatchEvent(new PopStateEvent('popstate'));
+};
+
+export const onAddressChange = (listener: () => void) => {
+  addEventListener('popstate', listener);
+  return () => removeEventListener('popstate', listener);
+};
+
+export const failingCalls = () => parameter('fail').split(',').filter(Boolean);
+
+export const choice = <Name extends ChoiceName>(
+  name: Name,
+): (typeof CHOICES)[Name][number] =>
+  CHOICES[name].find(value => value === parameter(name)) ?? CHOICES[name][0];

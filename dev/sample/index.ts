@@ -1,0 +1,1 @@
+export type SampleName = 'demo' | 'usual' | 'large';
