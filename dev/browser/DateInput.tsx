@@ -3,16 +3,14 @@ import { RADIUS, SPACE } from '../../src/config/layout';
 import { LIMITS } from '../../src/config/limits';
 import { PALETTES } from '../../src/config/palette';
 import { FONTS } from '../../src/config/typography';
-import type { DateRequest } from '../../src/services/datePicker';
-
-type Props = DateRequest & { onChange(value: string): void };
+import type { WheelProps } from '../../src/services/datePicker';
 
 const RANGES = {
   date: { min: LIMITS.earliestDay, max: LIMITS.latestDay },
   time: {},
 };
 
-const DateInput = ({ mode, value, label, dark, onChange }: Props) => (
+const DateInput = ({ mode, value, label, dark, onChange }: WheelProps) => (
   <input
     type={mode}
     aria-label={label}

@@ -1,5 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
+import { toFileUri } from './fileUri';
 
 /** Paths are absolute and have no `file://`. A file's folder must exist before it is written. */
 export interface Files {
@@ -58,7 +59,7 @@ const expectVacant = async (path: string) => {
 export const phoneFiles: Files = {
   documentsDir: fs.dirs.DocumentDir,
   cacheDir: fs.dirs.CacheDir,
-  imageUri: async path => `file://${encodeURI(path)}`,
+  imageUri: async path => toFileUri(path),
   size: sizeIfAny,
   list: async folder => ((await fs.exists(folder)) ? fs.ls(folder) : []),
   // Trying first and looking afterwards stays right when two calls overlap.
