@@ -15,6 +15,8 @@ const expo = async (...args: string[]) => {
         ...process.env,
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
+        // Or it downloads a phone debugger, and announces itself on the local network.
+        EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_PUBLIC_FOLDER: 'dev/browser/public',
       },

@@ -4,7 +4,6 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Stampwell</title>
-    <link rel="icon" href="data:," />
     <style>
       html {
         color-scheme: light dark;

@@ -75,9 +75,6 @@
   }
   .calls {
     margin-top: 8px;
-    columns: 2;
-    column-gap: 0;
-    font-size: 12px;
   }
   .calls label {
     display: flex;
