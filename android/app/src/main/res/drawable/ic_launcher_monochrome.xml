@@ -1,0 +1,12 @@
+<!-- Written by `npm run icons`. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="108dp"
+  android:height="108dp"
+  android:viewportWidth="108"
+  android:viewportHeight="108">
+  <group android:scaleX="0.55" android:scaleY="0.55" android:translateX="21" android:translateY="21">
+    <group android:pivotX="60" android:pivotY="60" android:rotation="-8">
+      <path android:fillColor="#ffffff" android:fillType="evenOdd" android:pathData="M28,29.5h64a11,11 0 0 1 11,11v39a11,11 0 0 1 -11,11h-64a11,11 0 0 1 -11,-11v-39a11,11 0 0 1 11,-11zM25,47.5a10,10 0 1 0 20,0a10,10 0 1 0 -20,0zM35,47.5m-5.5,1.4a1.5,1.5 0 0 1 2.1,-2.1l2.1,2.1l4.8,-5.2a1.5,1.5 0 0 1 2.2,2l-5.8,6.3a1.5,1.5 0 0 1 -2.2,0.1zM50,47.5a10,10 0 1 0 20,0a10,10 0 1 0 -20,0zM60,47.5m-5.5,1.4a1.5,1.5 0 0 1 2.1,-2.1l2.1,2.1l4.8,-5.2a1.5,1.5 0 0 1 2.2,2l-5.8,6.3a1.5,1.5 0 0 1 -2.2,0.1zM75,47.5a10,10 0 1 0 20,0a10,10 0 1 0 -20,0zM85,47.5m-5.5,1.4a1.5,1.5 0 0 1 2.1,-2.1l2.1,2.1l4.8,-5.2a1.5,1.5 0 0 1 2.2,2l-5.8,6.3a1.5,1.5 0 0 1 -2.2,0.1zM25,72.5a10,10 0 1 0 20,0a10,10 0 1 0 -20,0zM35,72.5m-5.5,1.4a1.5,1.5 0 0 1 2.1,-2.1l2.1,2.1l4.8,-5.2a1.5,1.5 0 0 1 2.2,2l-5.8,6.3a1.5,1.5 0 0 1 -2.2,0.1zM50,72.5a10,10 0 1 0 20,0a10,10 0 1 0 -20,0zM60,72.5m-5.5,1.4a1.5,1.5 0 0 1 2.1,-2.1l2.1,2.1l4.8,-5.2a1.5,1.5 0 0 1 2.2,2l-5.8,6.3a1.5,1.5 0 0 1 -2.2,0.1zM75,72.5a10,10 0 1 0 20,0a10,10 0 1 0 -20,0zM77,72.5a8,8 0 1 0 16,0a8,8 0 1 0 -16,0z" />
+    </group>
+  </group>
+</vector>
