@@ -3,7 +3,7 @@ export const LIMITS = {
   noteLength: 1000,
   visitsPerEntry: 999,
   photosPerVisit: 5,
-  /** In whole units of a currency; see `moneyCap` for the exceptions. */
+  /** In whole units of a currency; currencies.ts has the exceptions. */
   money: 1_000_000,
   earliestDay: '1990-01-01',
   latestDay: '2099-12-31',

@@ -1,0 +1,25 @@
+export default {
+  stats: {
+    subtitle: 'Where the money goes.',
+    spans: { month: 'Month', year: 'Year', all: 'All time' },
+    previous: 'Previous',
+    next: 'Next',
+    empty: 'Log visits to see statistics',
+    emptyHint:
+      'Your spending, your visits and any cards that sit unused will show here.',
+    quietPeriod: 'No payments or visits in this period.',
+    totalPaid: 'Total paid',
+    visits: 'Visits',
+    lost: 'Lost to expiry',
+    refunds: 'Refunds',
+    paidByCategory: 'Paid by category',
+    paidByMonth: 'Paid by month',
+    visitsByCategory: 'Visits by category',
+    unused: 'Unused cards',
+    idle_one: 'No visit for {{count}} day',
+    idle_other: 'No visit for {{count}} days',
+    neverUsed: 'No visits yet',
+    neverUsedFor_one: 'No visits yet, after {{count}} day',
+    neverUsedFor_other: 'No visits yet, after {{count}} days',
+  },
+} as const;

@@ -1,0 +1,38 @@
+// Hermes has no plural rules of its own.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import type { Language } from '../types/settings';
+import en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+// Functions, so that only the language in use is evaluated.
+const TRANSLATIONS: Record<Language, () => object> = {
+  en: () => en,
+  zh: () => en,
+  es: () => en,
+  hi: () => en,
+};
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // Nothing here is HTML.
+  interpolation: { escapeValue: false },
+});
+
+export const { t } = i18n;
+
+export const speak = (language: Language) => {
+  if (language === i18n.language) return;
+  i18n.addResourceBundle(language, 'translation', TRANSLATIONS[language]());
+  i18n.changeLanguage(language);
+};
