@@ -1,0 +1,4 @@
+export const sleep = (milliseconds: number) =>
+  new Promise<void>(resolve => setTimeout(resolve, milliseconds));
+
+export type Sleep = typeof sleep;
