@@ -39,7 +39,7 @@ const installStateFrom = (stored: Unchecked<InstallState>): InstallState => ({
   lastBackupAt: instant(stored.lastBackupAt),
   knownBackups: [stored.knownBackups]
     .flat()
-    .filter(name => typeof name === 'string'),
+    .filter(madeAt => typeof madeAt === 'number'),
   backupHintDismissedAt: instant(stored.backupHintDismissedAt),
 });
 

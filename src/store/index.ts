@@ -7,6 +7,7 @@ import {
 import type { Services } from '../services';
 import { createContext, type Context } from './context';
 import { appSlice } from './slices/app';
+import { backupSlice } from './slices/backup';
 import { cardsSlice } from './slices/cards';
 import { clockSlice } from './slices/clock';
 import { listsSlice } from './slices/lists';
@@ -15,6 +16,7 @@ import { statsSlice } from './slices/stats';
 
 const reducer = combineSlices(
   appSlice,
+  backupSlice,
   cardsSlice,
   clockSlice,
   listsSlice,

@@ -2,6 +2,7 @@ import type { Thunk } from '.';
 import { NewerDatabase } from '../database/open';
 import { t } from '../i18n';
 import { quietly } from '../utils/promises';
+import { backUpIfDue } from './backupAuto';
 import { loadCards } from './clock';
 import { lockIfOn, unlock } from './lock';
 import { syncReminders } from './reminders';
@@ -14,6 +15,7 @@ const catchUp =
   async (dispatch, _, { phone }) => {
     await phone.afterPaint();
     await dispatch(syncReminders());
+    quietly(dispatch(backUpIfDue()));
   };
 
 const tidyFiles =

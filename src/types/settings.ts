@@ -21,8 +21,8 @@ export interface InstallState {
   askedToNotify: boolean;
   autoBackup: boolean;
   lastBackupAt: Instant | null;
-  /** Names of the cloud backups that this install wrote or restored. */
-  knownBackups: string[];
+  /** The cloud backups that this install wrote or restored, by when they were made. */
+  knownBackups: Instant[];
   backupHintDismissedAt: Instant | null;
 }
 
