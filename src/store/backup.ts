@@ -42,8 +42,11 @@ const replaceableBackups =
 export const sendBackup =
   (job: Job, mayReplace: MayReplace): Thunk<Promise<BackupResult | null>> =>
   async (dispatch, getState, { cloud }) => {
-    if (!selectHasCards(getState()))
-      throw new Refusal(t('backup.problems.noCards'));
+    const checkHasCards = () => {
+      if (!selectHasCards(getState()))
+        throw new Refusal(t('backup.problems.noCards'));
+    };
+    checkHasCards();
     let replaceable = await dispatch(replaceableBackups(job, mayReplace));
     if (!replaceable) return null;
     const { missingPhotos, ...bundle } = await dispatch(pack(job));
@@ -55,6 +58,9 @@ export const sendBackup =
       );
       if (!replaceable) return null;
     }
+    // Or the user may have deleted all data.
+    checkHasCards();
+
     // Noted first, so that a sudden stop cannot leave this install a stranger to its own backup.
     await dispatch(
       updateSettings({ knownBackups: [bundle.madeAt, ...replaceable] }),

@@ -19,6 +19,8 @@ export default {
     disconnected: 'Google is disconnected, and auto-backup is off',
     done: 'Backup complete',
     restored: 'Backup restored',
+    notMade: 'The backup did not finish',
+    notRestored: 'Nothing was restored',
     leftOutTitle: 'Some photos were left out',
     leftOut_one:
       '{{count}} photo was missing from this phone. Everything else is in the backup.',
@@ -74,7 +76,7 @@ export default {
       never: 'Your cards are only on this phone.',
       stale: 'Your last backup is over 30 days old.',
       action: 'Back up',
-      dismiss: 'Not now',
+      dismiss: 'Dismiss the backup hint',
     },
     problems: {
       unavailable: 'Cloud not available — signed out or offline',
