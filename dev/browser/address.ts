@@ -1,13 +1,15 @@
+import { CLOUD_MODES } from '../standIns/cloud';
+
 /** The first of each is what holds without the parameter. */
 export const CHOICES = {
   notifications: ['granted', 'denied'],
   camera: ['granted', 'denied', 'unavailable'],
-  cloud: ['working', 'offline', 'signed-out', 'refusing', 'breaks-midway'],
+  cloud: CLOUD_MODES,
   unlock: ['unlocked', 'refused', 'unavailable'],
 } as const;
 
 export type ChoiceName = keyof typeof CHOICES;
-export type Parameter = ChoiceName | 'sample' | 'fail';
+export type Parameter = ChoiceName | 'sample' | 'photos' | 'fail';
 
 export const parameter = (name: Parameter) =>
   new URLSearchParams(location.search).get(name) ?? '';

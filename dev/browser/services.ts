@@ -2,6 +2,7 @@ import { systemClock } from '../../src/services/clock';
 import { asyncSettingsStorage } from '../../src/services/settingsStorage';
 import type { OpenSqlite } from '../../src/services/sqlite';
 import type { Cell } from '../standIns/cell';
+import { createCloudStandIn } from '../standIns/cloud';
 import { createDeviceLockStandIn } from '../standIns/deviceLock';
 import { withFaults } from '../standIns/faults';
 import { strictFiles } from '../standIns/files';
@@ -24,15 +25,17 @@ const keepThroughReloads = <State>(name: string, cell: Cell<State>) => {
 export const createBrowserServices = (openSqlite: OpenSqlite) => {
   const disk = createBrowserDisk();
   const files = strictFiles(disk);
+  const cloud = createCloudStandIn(files, '/cloud');
   const deviceLock = createDeviceLockStandIn();
   const notifier = createNotifierStandIn(systemClock);
   const photoPicker = createPhotoPickerStandIn(files, choosePhotos);
+  keepThroughReloads('cloud', cloud.state);
   keepThroughReloads('deviceLock', deviceLock.state);
   keepThroughReloads('notifier', notifier.controls.state);
 
   const { services, faults } = withFaults({
     clock: systemClock,
-    cloud: {},
+    cloud: cloud.service,
     datePicker: { Wheel: DateInput },
     deviceLock: deviceLock.service,
     files,
@@ -48,6 +51,7 @@ export const createBrowserServices = (openSqlite: OpenSqlite) => {
     if (choice('notifications') === 'denied') notifier.controls.allow(false);
     else notifier.controls.state.set({ denied: false });
     photoPicker.state.set({ access: choice('camera') });
+    cloud.state.set({ mode: choice('cloud') });
     deviceLock.state.set({ outcome: choice('unlock') });
     const failing = failingCalls();
     faults.failWhen(call => failing.includes(call));

@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import App from '../../App';
+import { i18n } from '../../src/i18n';
 import type { OpenSqlite } from '../../src/services/sqlite';
+import { parameter } from './address';
 import { loadFonts } from './fonts';
 import { createBrowserServices } from './services';
 
@@ -9,7 +11,17 @@ const wide = matchMedia('(min-width: 900px)');
 
 export const showApp = async (openSqlite: OpenSqlite) => {
   loadFonts();
+  i18n.on('languageChanged', language => {
+    document.documentElement.lang = language;
+  });
   const device = createBrowserServices(openSqlite);
+  if (parameter('sample')) {
+    const { loadSample } = await import('./sample');
+    // The app still starts, and shows its own error if the database will not open.
+    await loadSample(device.services).catch(console.error);
+    // Whoever made these bookings would have been asked by now.
+    device.notifier.state.set({ asked: true });
+  }
   registerRootComponent(() => <App services={device.services} />);
 
   const showPanel = async () => (await import('../panel')).showPanel(device);

@@ -3,6 +3,7 @@ import type { Services } from '../../src/services';
 import type { PhoneLocale, Preferences } from '../../src/types/settings';
 import type { SqlConnection } from '../../src/types/sql';
 import { createCell } from '../standIns/cell';
+import { createCloudStandIn } from '../standIns/cloud';
 import { createDeviceLockStandIn } from '../standIns/deviceLock';
 import { withFaults } from '../standIns/faults';
 import { strictFiles } from '../standIns/files';
@@ -47,6 +48,7 @@ export const createNodeServices = (folder: string) => {
     freeSpace: async () => phone.get().freeSpace ?? disk.freeSpace(),
   });
   const clock = createClockStandIn();
+  const cloud = createCloudStandIn(files, `${folder}/cloud`);
   const deviceLock = createDeviceLockStandIn();
   const notifier = createNotifierStandIn(clock.service);
   const sharing = createSharingStandIn(files, `${folder}/shared`);
@@ -61,7 +63,7 @@ export const createNodeServices = (folder: string) => {
 
   const sound: Services = {
     clock: clock.service,
-    cloud: {},
+    cloud: cloud.service,
     datePicker: { open: async () => null },
     deviceLock: deviceLock.service,
     files,
@@ -93,6 +95,7 @@ export const createNodeServices = (folder: string) => {
     ...withFaults(sound),
     controls: {
       clock: clock.controls,
+      cloud: cloud.state,
       databasePath,
       deviceLock: deviceLock.state,
       /** Untouched by faults. */

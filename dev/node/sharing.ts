@@ -1,10 +1,10 @@
 import type { Files } from '../../src/services/files';
-import type { Sharing } from '../../src/services/sharing';
+import type { FileType, Sharing } from '../../src/services/sharing';
 import { temporaryPath } from '../standIns/files';
 
 export interface SharedFile {
   name: string;
-  type: 'csv' | 'tar';
+  type: FileType;
   /** The receiving app's copy, which outlives the one that was shared. */
   path: string;
 }
