@@ -14,16 +14,16 @@ export const latinDigits = (text: string) =>
 
 const ARABIC_DECIMAL_MARK = '\u066b';
 
-/** Plain digits, or groups of three (of two in India) with one kind of mark. */
+/** Plain digits, one mark before the last three, or groups of three (of two in India). */
 const WHOLE_PART =
-  /^(?:\d*|[1-9]\d{0,2}([., '’\u066c])(?:(?:\d{3}\1)*|(?:\d\d\1)*)\d{3})$/;
+  /^(?:\d*|[1-9]\d*[.,]\d{3}|[1-9]\d{0,2}([., '’\u066c])(?:(?:\d{3}\1)*|(?:\d\d\1)*)\d{3})$/;
 
 /** 1,250 or 1.250: only the locale can say which is meant. */
-const EITHER_WAY = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const EITHER_WAY = /^\d+[.,]\d{3}$/;
 
 const decimalMarkIn = (text: string, localMark: DecimalMark) => {
   if (text.includes(ARABIC_DECIMAL_MARK)) return ARABIC_DECIMAL_MARK;
-  if (EITHER_WAY.test(text)) return localMark;
+  if (EITHER_WAY.test(text) && !text.startsWith('0')) return localMark;
   const last = text.lastIndexOf('.') > text.lastIndexOf(',') ? '.' : ',';
   return text.indexOf(last) === text.lastIndexOf(last) ? last : null;
 };
@@ -44,9 +44,11 @@ export const parseScaled = (
     return 'notNumber';
   }
   // Spare zeros change nothing, unless the writer may have meant thousands.
-  const places = EITHER_WAY.test(text) ? fraction : fraction.replace(/0+$/, '');
-  if (places.length > decimals) return 'decimals';
-  return Number(whole.replace(/\D/g, '') + places.padEnd(decimals, '0'));
+  const spare = fraction.slice(decimals);
+  if (spare && (/[1-9]/.test(spare) || EITHER_WAY.test(text)))
+    return 'decimals';
+  const places = fraction.slice(0, decimals).padEnd(decimals, '0');
+  return Number(whole.replace(/\D/g, '') + places);
 };
 
 /** The text that `parseScaled` reads back as the same number. */
