@@ -1,5 +1,5 @@
 import { MISSED_AFTER_MS, MOST_NOTIFICATIONS } from '../config/thresholds';
-import type { Booking } from '../types/records';
+import type { Booking, Units } from '../types/records';
 import type { Sql } from '../types/sql';
 import type { Instant } from '../types/time';
 import type { BookingView, PageRange } from '../types/views';
@@ -66,6 +66,15 @@ export const cancelBookingsAfter = (sql: Sql, cardId: string, at: Instant) =>
       WHERE cardId = ? AND scheduledAt > ? AND ${UNANSWERED}`,
     [cardId, at],
   );
+
+/** What missing the booking has cost the card. */
+export const readCharge = async (sql: Sql, id: string, cardId: string) => {
+  const [charge] = await sql.all<{ units: Units }>(
+    'SELECT -units AS units FROM adjustments WHERE bookingId = ? AND cardId = ?',
+    [id, cardId],
+  );
+  return charge?.units ?? 0;
+};
 
 const reopen = (sql: Sql, id: string) =>
   updateRow(sql, 'bookings', id, { outcome: null });

@@ -12,8 +12,11 @@ type Work<Result> = (sql: Sql) => Promise<Result>;
 /** Runs one piece of work at a time, so work must not wait on another call here. */
 export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
-  /** In one transaction. */
-  write<Result>(work: Work<Result>): Promise<Result>;
+  /** In one transaction. `committed` runs before any other work can see the change. */
+  write<Result>(
+    work: Work<Result>,
+    committed?: (result: Result) => void,
+  ): Promise<Result>;
 }
 
 const inTransaction = async <Result>(sql: Sql, work: () => Promise<Result>) => {
@@ -58,13 +61,15 @@ export const openDatabase = async (
   const inTurn = pLimit(1);
   return {
     read: work => inTurn(work, connection),
-    write: work =>
-      inTurn(() =>
-        inTransaction(connection, async () => {
-          const result = await work(connection);
+    write: (work, committed) =>
+      inTurn(async () => {
+        const result = await inTransaction(connection, async () => {
+          const done = await work(connection);
           await checkCapacity(connection);
-          return result;
-        }),
-      ),
+          return done;
+        });
+        committed?.(result);
+        return result;
+      }),
   };
 };

@@ -11,6 +11,10 @@ export const spentFrom = (card: Sums): Units => card.used - card.adjusted;
 export const balanceOf = (card: Sums): Units =>
   receivedBy(card) - spentFrom(card);
 
+/** A closed card's balance stays at zero whatever changes. */
+export const balanceAfter = (card: CardTotals, change: Units): Units =>
+  card.closure ? 0 : balanceOf(card) + change;
+
 /** A period card holds days, not a balance. */
 export const hasBalance = (card: Pick<CardTotals, 'kind'>) =>
   card.kind !== 'period';

@@ -8,13 +8,16 @@ import type { Suggestion } from './habit';
 
 export type BookingStatus = 'scheduled' | 'completed' | 'cancelled' | 'missed';
 
+export const isMissed = (booking: Pick<Booking, 'scheduledAt'>, at: Instant) =>
+  at >= booking.scheduledAt + MISSED_AFTER_MS;
+
 export const bookingStatus = (
   booking: BookingView,
   at: Instant,
 ): BookingStatus => {
   if (booking.visitId) return 'completed';
   if (booking.outcome) return booking.outcome;
-  return at >= booking.scheduledAt + MISSED_AFTER_MS ? 'missed' : 'scheduled';
+  return isMissed(booking, at) ? 'missed' : 'scheduled';
 };
 
 export const reminderTimeOf = ({

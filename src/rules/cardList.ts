@@ -1,7 +1,12 @@
 import type { Day } from '../types/time';
 import type { CardTotals } from '../types/views';
 import { groupBy, sortBy } from '../utils/lists';
-import { distinctNames, joinParts, searchKey } from '../utils/text';
+import {
+  distinctNames,
+  joinParts,
+  searchKey,
+  withoutAccents,
+} from '../utils/text';
 import { categoryKey, categoryName, type Categorised } from './categories';
 import { cardStatus } from './status';
 
@@ -26,7 +31,10 @@ export const searchCards = (cards: CardTotals[], search: string) => {
 };
 
 export const byName = (cards: CardTotals[]) =>
-  sortBy(cards, card => `${card.pair}\n${card.createdAt}${card.id}`);
+  sortBy(
+    cards,
+    card => `${withoutAccents(card.pair)}\n${card.createdAt}${card.id}`,
+  );
 
 export interface CategoryHeading extends Categorised {
   key: string;
@@ -34,12 +42,12 @@ export interface CategoryHeading extends Categorised {
 
 /** Each category's heading, followed by the ids of its cards. */
 export const groupedByCategory = (cards: CardTotals[]) =>
-  sortBy([...groupBy(byName(cards), categoryKey)], ([key]) => key).flatMap(
-    ([key, group]): (CategoryHeading | string)[] => {
-      const { category, customCategory } = group[0];
-      return [{ key, category, customCategory }, ...group.map(({ id }) => id)];
-    },
-  );
+  sortBy([...groupBy(byName(cards), categoryKey)], ([key]) =>
+    withoutAccents(key),
+  ).flatMap(([key, group]): (CategoryHeading | string)[] => {
+    const { category, customCategory } = group[0];
+    return [{ key, category, customCategory }, ...group.map(({ id }) => id)];
+  });
 
 export const newestFirst = (cards: CardTotals[]) =>
   sortBy(cards, card => -card.createdAt);

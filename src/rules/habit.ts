@@ -13,6 +13,8 @@ export interface Suggestion {
   card: CardTotals;
   /** When to book: the due day less the lead time. */
   day: Day;
+  /** The card that it will be on by that day, if the pair still has one to use. */
+  cardOnDay: CardTotals | undefined;
   dueDay: Day;
   everyDays: number;
   lastVisitDay: Day;
@@ -35,6 +37,12 @@ const habitOf = (pair: CardTotals[]) => {
 
 const NO_END = addDays(LIMITS.latestDay, 1);
 
+const cardToUse = (pair: CardTotals[], day: Day) =>
+  sortBy(
+    pair.filter(card => isUsable(card, day)),
+    card => (lastDayOf(card) ?? NO_END) + card.openedAt + card.id,
+  )[0];
+
 const suggestionFor = (
   pair: CardTotals[],
   leadDays: number,
@@ -46,10 +54,7 @@ const suggestionFor = (
   if (pair.some(card => (card.dismissedAfter ?? '') >= habit.lastVisitDay))
     return null;
 
-  const [card] = sortBy(
-    pair.filter(each => isUsable(each, now.today)),
-    each => (lastDayOf(each) ?? NO_END) + each.openedAt + each.id,
-  );
+  const card = cardToUse(pair, now.today);
   const [visit] = sortBy(
     pair.flatMap(each => each.lastVisit ?? []),
     each => -each.visitedAt,
@@ -57,10 +62,12 @@ const suggestionFor = (
   if (!card || !visit) return null;
 
   const dueDay = addDays(habit.lastVisitDay, habit.everyDays);
+  const day = addDays(dueDay, -leadDays);
   return {
     ...habit,
     card,
-    day: addDays(dueDay, -leadDays),
+    day,
+    cardOnDay: day > now.today ? cardToUse(pair, day) : card,
     dueDay,
     time: timeAt(visit.visitedAt, visit.utcOffsetMin),
     specialist: visit.specialist,

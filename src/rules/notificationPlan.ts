@@ -17,7 +17,7 @@ import { hasBalance } from './balance';
 import { reminderTimeOf } from './bookings';
 import { balanceText, namesOf } from './cardWording';
 import { suggestionsFor } from './habit';
-import { isActive, isUsable } from './status';
+import { isActive } from './status';
 import { lastDayOf } from './validity';
 
 export interface PlanInput {
@@ -59,9 +59,10 @@ const bookingReminders = ({ cards, bookings, now, format }: PlanInput) => {
 };
 
 const smartReminders = ({ cards, settings, now }: PlanInput) =>
-  suggestionsFor(cards, settings, now)
-    .filter(({ card, day }) => day >= now.today && isUsable(card, day))
-    .map<Candidate>(({ card, day, everyDays }) => ({
+  suggestionsFor(cards, settings, now).flatMap<Candidate>(suggestion => {
+    const { cardOnDay: card, day, everyDays } = suggestion;
+    if (!card || day < now.today) return [];
+    return {
       id: `suggestion-${card.id}`,
       at: instantOf(day, REMINDER_TIME, now.zone),
       target: { kind: 'suggestion', id: card.id },
@@ -69,7 +70,8 @@ const smartReminders = ({ cards, settings, now }: PlanInput) =>
         title: t('notifications.suggestion', namesOf(card)),
         body: t('bookings.habit', { count: everyDays }),
       }),
-    }));
+    };
+  });
 
 const expiryAlerts = ({ cards, settings, now, format }: PlanInput) =>
   cards.flatMap(card => {

@@ -21,7 +21,7 @@ export const createPhotoFolder = (files: Files, db: Database) => {
     if (names.length === 0) return;
     const paths = names.map(name => `${FOLDER}/${name}`);
     for (const path of await db.read(sql => readUnusedPaths(sql, paths))) {
-      await files.remove(locate(path));
+      await quietly(files.remove(locate(path)));
     }
   };
 

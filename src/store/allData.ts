@@ -1,14 +1,14 @@
 import type { Thunk } from '.';
 import { readCardTotals } from '../database/cardTotals';
 import { setPendingSettings } from '../database/pendingSettings';
-import { deleteAllRows, eraseDeletedRows } from '../database/tables';
+import { deleteAllRows } from '../database/tables';
 import { DEFAULT_SETTINGS } from '../rules/settings';
 import type { Settings } from '../types/settings';
 import type { Sql } from '../types/sql';
 import { nowOn } from '../utils/days';
 import { quietly } from '../utils/promises';
 import { syncReminders } from './reminders';
-import { applySettings, storeSettings } from './settings';
+import { applySettings, finishReplacing } from './settings';
 import { cardsLoaded } from './slices/cards';
 
 /**
@@ -23,15 +23,17 @@ export const replaceAllData =
   async (dispatch, getState, { db, clock, photoFolder, inTurn }) => {
     await inTurn.settings(async () => {
       const settings = newSettings(getState().settings);
-      const cards = await db.write(async sql => {
+      const replace = async (sql: Sql) => {
         await deleteAllRows(sql);
         await fill(sql);
         await setPendingSettings(sql, JSON.stringify(settings));
         return readCardTotals(sql, nowOn(clock));
+      };
+      await db.write(replace, cards => {
+        dispatch(cardsLoaded(cards));
+        dispatch(applySettings(settings));
       });
-      dispatch(cardsLoaded(cards));
-      dispatch(applySettings(settings));
-      await quietly(dispatch(storeSettings(settings)));
+      await quietly(dispatch(finishReplacing()));
     });
     await photoFolder.sweep();
     await dispatch(syncReminders({ mayAsk: true }));
@@ -39,7 +41,7 @@ export const replaceAllData =
 
 export const deleteAllData =
   (): Thunk =>
-  async (dispatch, _, { db, scratch }) => {
+  async (dispatch, _, { scratch }) => {
     await dispatch(
       replaceAllData(
         async () => {},
@@ -47,5 +49,4 @@ export const deleteAllData =
       ),
     );
     await quietly(scratch.empty());
-    await quietly(db.read(eraseDeletedRows));
   };

@@ -36,6 +36,7 @@ export const saveBooking = (
       tools.card(cardId),
       now,
       format,
+      before,
     );
 
     const bookings = times.map((scheduledAt): Booking => {

@@ -62,7 +62,13 @@ const edit = async (
     input.alreadyUsed,
     now,
   );
-  await replaceAlreadyUsed(sql, id, alreadyUsed);
+  // Its day was that of the zone where the card was added.
+  const kept = input.card.openedAt === before.openedAt && before.alreadyUsed;
+  await replaceAlreadyUsed(
+    sql,
+    id,
+    alreadyUsed.map(row => (kept ? { ...row, day: kept.day } : row)),
+  );
   return id;
 };
 

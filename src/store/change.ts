@@ -55,10 +55,10 @@ const existing = <Found>(found: Found | undefined) => {
 export const change =
   <Result>(work: (tools: Change) => Promise<Result>): Thunk<Promise<Result>> =>
   async (dispatch, getState, { db, clock, phone }) => {
-    const [result, changed] = await db.write(async sql => {
+    const transaction = async (sql: Sql) => {
       const now = nowOn(clock);
       const touched = new Set<string>();
-      const done = await work({
+      const result = await work({
         sql,
         now,
         format: selectFormat(getState()),
@@ -73,9 +73,11 @@ export const change =
           return found;
         },
       });
-      return [done, await settle(sql, now, [...touched])] as const;
-    });
-    dispatch(cardsChanged(changed));
+      return { result, changed: await settle(sql, now, [...touched]) };
+    };
+    const { result } = await db.write(transaction, ({ changed }) =>
+      dispatch(cardsChanged(changed)),
+    );
 
     const followUp = async () => {
       await phone.afterPaint();

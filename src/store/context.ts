@@ -11,7 +11,7 @@ export const createContext = (services: Services) => {
   const connect = once(async () => openDatabase(await services.openSqlite()));
   const db: Database = {
     read: async work => (await connect()).read(work),
-    write: async work => (await connect()).write(work),
+    write: async (work, committed) => (await connect()).write(work, committed),
   };
   return {
     ...services,

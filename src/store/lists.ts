@@ -34,12 +34,15 @@ export const loadList =
   (dispatch, getState, { db, clock }) =>
     db.read(async sql => {
       const { lists, app } = getState();
-      const { rows: shown = [], revision } = lists[key] ?? {};
+      const before = lists[key];
+      const shown = before?.rows ?? [];
       const wanted = Math.max(PAGE_SIZE, shown.length + (more ? PAGE_SIZE : 0));
       // After a change, the rows so far may no longer line up with the next page.
-      const kept = more && revision === app.revision ? shown : [];
+      const goesOn = more && before?.revision === app.revision;
+      const kept = goesOn ? shown : [];
+      const at = goesOn ? before.at : clock.now();
       const limit = wanted - kept.length;
-      const page = await readPage(sql, key, clock.now(), {
+      const page = await readPage(sql, key, at, {
         offset: kept.length,
         limit: limit + 1,
       });
@@ -48,6 +51,7 @@ export const loadList =
         rows,
         hasMore: page.length > limit,
         revision: app.revision,
+        at,
       };
       dispatch(listLoaded({ key, list }));
     });

@@ -13,19 +13,24 @@ const LONGEST_OUTING_MS = 10 * MINUTE_MS;
  */
 export const createOutings = (clock: Clock) => {
   let underWay = 0;
+  let leavings = 0;
   let endedAt: Instant = 0;
   let left: { at: Instant; onOuting: boolean } | null = null;
+  /** Not if the clock has been set back, since that hides how long it was. */
+  const isWithin = (span: number, since: Instant) =>
+    clock.now() >= since && clock.now() - since <= span;
 
   return {
     during: async <Result>(work: () => Promise<Result>) => {
       underWay++;
-      const startedAt = clock.now();
+      const [startedAt, leavingsBefore] = [clock.now(), leavings];
       try {
         return await work();
       } finally {
         underWay--;
-        const returnedAtOnce = clock.now() - startedAt < LATE_START_MS;
-        endedAt = returnedAtOnce ? clock.now() : 0;
+        const mayOpenYet =
+          leavings === leavingsBefore && isWithin(LATE_START_MS, startedAt);
+        endedAt = mayOpenYet ? clock.now() : 0;
       }
     },
     /** For a call whose screen has certainly come and gone. */
@@ -34,17 +39,17 @@ export const createOutings = (clock: Clock) => {
     },
     /** Notes that the app went to the background, and says whether on an outing. */
     leave: () => {
-      const at = clock.now();
-      left = { at, onOuting: underWay > 0 || at - endedAt < LATE_START_MS };
-      return left.onOuting;
+      leavings++;
+      const onOuting = underWay > 0 || isWithin(LATE_START_MS, endedAt);
+      left = { at: clock.now(), onOuting };
+      return onOuting;
     },
     /** Notes that the app is in front, and says whether the user had left it. */
     comeBack: () => {
       const was = left;
       left = null;
       return (
-        was !== null &&
-        (!was.onOuting || clock.now() - was.at > LONGEST_OUTING_MS)
+        was !== null && !(was.onOuting && isWithin(LONGEST_OUTING_MS, was.at))
       );
     },
   };

@@ -16,17 +16,22 @@ export const pickPhotos =
     source: PhotoSource,
     most: number,
   ): Thunk<Promise<PickedPhoto[] | 'denied' | 'unavailable'>> =>
-  async (_, __, { photoPicker, files, scratch, outings }) => {
+  async (dispatch, _, { photoPicker, files, scratch, outings }) => {
     const picked = await outings.during(() => photoPicker.pick(source, most));
     if (typeof picked === 'string') return picked;
     // In the scratch folder they are removed even if the app is killed with the form open.
-    return Promise.all(
-      picked.map(async photo => {
+    const moved: PickedPhoto[] = [];
+    try {
+      for (const photo of picked) {
         const temporaryPath = await scratch.pathFor(`${newId()}.jpg`);
         await files.move(photo.temporaryPath, temporaryPath);
-        return { ...photo, temporaryPath };
-      }),
-    );
+        moved.push({ ...photo, temporaryPath });
+      }
+      return moved;
+    } catch (error) {
+      await dispatch(discardPicked([...picked, ...moved]));
+      throw error;
+    }
   };
 
 /** For when a form closes, saved or not: saving makes its own copies. */

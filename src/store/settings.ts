@@ -3,6 +3,7 @@ import {
   clearPendingSettings,
   readPendingSettings,
 } from '../database/pendingSettings';
+import { eraseDeletedRows } from '../database/tables';
 import { speak } from '../i18n';
 import { languageFor } from '../i18n/locale';
 import { parseSettings, settingsFrom } from '../rules/settings';
@@ -23,10 +24,14 @@ export const applySettings =
     dispatch(settingsChanged(settings));
   };
 
-export const storeSettings =
-  (settings: Settings): Thunk =>
+/** Does what is left after all data was replaced. The pending settings mark it as not yet done. */
+export const finishReplacing =
+  (): Thunk =>
   async (_, __, { settingsStorage, db }) => {
-    await settingsStorage.write(JSON.stringify(settings));
+    const pending = await db.read(readPendingSettings);
+    if (pending === null) return;
+    await settingsStorage.write(pending);
+    await quietly(db.read(eraseDeletedRows));
     await db.write(clearPendingSettings);
   };
 
@@ -42,17 +47,17 @@ export const loadSettings =
       applied,
     ]);
     if (pending === null) return;
-    const settings = parseSettings(pending);
-    dispatch(applySettings(settings));
-    await quietly(dispatch(storeSettings(settings)));
+    dispatch(applySettings(parseSettings(pending)));
+    await quietly(dispatch(finishReplacing()));
   };
 
 export const updateSettings =
   (changes: Partial<Settings>): Thunk =>
-  (dispatch, getState, { inTurn }) =>
+  (dispatch, getState, { inTurn, settingsStorage }) =>
     inTurn.settings(async () => {
       const settings = settingsFrom({ ...getState().settings, ...changes });
-      await dispatch(storeSettings(settings));
+      await dispatch(finishReplacing());
+      await settingsStorage.write(JSON.stringify(settings));
       dispatch(applySettings(settings));
     });
 

@@ -2,6 +2,7 @@ import type { Thunk } from '.';
 import {
   clearOutcome,
   readBooking,
+  readCharge,
   readNearestBooking,
 } from '../database/bookings';
 import { deleteOtherPhotos } from '../database/photos';
@@ -74,13 +75,17 @@ const writeVisit = async (
       format,
     );
   }
-  const warning =
-    !options.confirmed && visitWarning(card, visit, before, now.today, format);
-  if (warning) throw new Refusal(warning, { remedy: 'confirm' });
-
   const bookingId = before
     ? before.bookingId
     : await bookingFor(tools, cardId, visit, options.bookingId);
+  // The visit takes the place of any charge for missing its booking.
+  const charge = bookingId ? await readCharge(sql, bookingId, cardId) : 0;
+  const uncharged = { ...card, adjusted: card.adjusted + charge };
+  const warning =
+    !options.confirmed &&
+    visitWarning(uncharged, visit, before, now.today, format);
+  if (warning) throw new Refusal(warning, { remedy: 'confirm' });
+
   if (bookingId) {
     const booking = await tools.row('bookings', bookingId);
     if (booking.outcome) await clearOutcome(sql, bookingId);

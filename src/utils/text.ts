@@ -18,11 +18,11 @@ export const matchKey = (name: string) =>
 export const distinctNames = (names: string[]) =>
   [...groupBy(names, matchKey).values()].map(([name]) => name);
 
-/** Also leaves out accents, so that "cafe" finds "Café". */
-export const searchKey = (text: string) =>
-  matchKey(text)
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '');
+export const withoutAccents = (text: string) =>
+  text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+
+/** Lets "cafe" find "Café". */
+export const searchKey = (text: string) => withoutAccents(matchKey(text));
 
 export const fitsIn = (text: string, characters: number) =>
   text.length <= characters || [...text].length <= characters;

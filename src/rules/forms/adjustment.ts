@@ -17,6 +17,7 @@ import {
   units,
   wholeNumber,
 } from './fields';
+import { checkNotClosed } from './opening';
 
 /** "Already used" is entered on the card form. */
 export type LaterReason = Exclude<AdjustmentReason, 'alreadyUsed'>;
@@ -59,7 +60,7 @@ export const readAdjustmentForm = (
     form,
   );
   const adjustment = { reason, note: typed.note, ...effect(typed.figure) };
-  if (card.closure) throw refusalAt('figure', t('invalid.closed'));
+  checkNotClosed(card, 'figure');
   if (reason !== 'closed' && (adjustment.units === 0 || !hasBalance(card))) {
     throw refusalAt('figure', t('invalid.changesNothing'));
   }

@@ -125,11 +125,13 @@ const schemaFor = (form: BookingForm, now: Now, format: Format) => {
     });
 };
 
+/** `before` is the booking as it was, if it is being edited. */
 export const readBookingForm = (
   form: BookingForm,
   card: CardTotals,
   now: Now,
   format: Format,
+  before?: Booking,
 ) => {
   const { days, times, details } = readForm(schemaFor(form, now, format), form);
   checkOpenedBy(card, { field: 'day', day: form.day }, format);
@@ -139,7 +141,10 @@ export const readBookingForm = (
       t('invalid.pastLatestDay', { day: format.day(LIMITS.latestDay) }),
     );
   }
-  return { times, details };
+  // An unchanged time stays put, even in the hour that a clock change repeats.
+  const was = before && localTime(before.scheduledAt, now.zone);
+  const unmoved = before && was?.day === form.day && was.time === form.time;
+  return { times: unmoved ? [before.scheduledAt] : times, details };
 };
 
 /** What the user should know before saving. None of it stops the save. */

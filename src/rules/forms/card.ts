@@ -9,7 +9,7 @@ import type { Day } from '../../types/time';
 import type { CardTotals } from '../../types/views';
 import { refusalAt } from '../../utils/refusal';
 import { matchKey } from '../../utils/text';
-import { balanceOf, hasBalance } from '../balance';
+import { balanceAfter, hasBalance } from '../balance';
 import type { Categorised } from '../categories';
 import {
   day,
@@ -146,10 +146,10 @@ export const previewCard = (
   const { addedUnits = 0, bonusUnits = 0 } = before?.opening ?? {};
   const fromOldForm =
     addedUnits + bonusUnits - (before?.alreadyUsed?.units ?? 0);
-  const fromHistory = before ? balanceOf(before) - fromOldForm : 0;
+  const fromForm = added + (bonus ?? 0) - (used ?? 0);
   const paid = isValue ? amount(form.paidAmount) : null;
   return {
-    balance: fromHistory + added + (bonus ?? 0) - (used ?? 0),
+    balance: before ? balanceAfter(before, fromForm - fromOldForm) : fromForm,
     bonus: bonus ?? 0,
     /** By how much the face value exceeds the amount paid. */
     surplus: Math.max(0, added - (paid ?? added)),

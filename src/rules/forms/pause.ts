@@ -10,7 +10,7 @@ import { sortBy } from '../../utils/lists';
 import { refusalAt } from '../../utils/refusal';
 import { lastDayOf } from '../validity';
 import { day, readForm, required } from './fields';
-import { checkOpenedBy } from './opening';
+import { checkNotClosed, checkOpenedBy } from './opening';
 
 export const lastDayWithPause = (card: CardTotals, pause: DayRange) =>
   lastDayOf({
@@ -30,6 +30,7 @@ export const readPauseForm = (
     z.object({ firstDay: required(day), lastDay: required(day) }),
     form,
   );
+  checkNotClosed(card, 'firstDay');
   checkOpenedBy(card, { field: 'firstDay', day: pause.firstDay }, format);
   if (pause.lastDay < pause.firstDay) {
     throw refusalAt('lastDay', t('invalid.lastBeforeFirst'));

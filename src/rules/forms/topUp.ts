@@ -8,7 +8,7 @@ import type { CardTotals } from '../../types/views';
 import { repeatFrom } from '../../utils/calendar';
 import { addDays, later } from '../../utils/days';
 import { refusalAt } from '../../utils/refusal';
-import { balanceOf, hasBalance } from '../balance';
+import { balanceAfter, hasBalance } from '../balance';
 import { expiryOf, termEndOf } from '../validity';
 import {
   day,
@@ -22,7 +22,7 @@ import {
   units,
   unused,
 } from './fields';
-import { checkOpenedBy } from './opening';
+import { checkNotClosed, checkOpenedBy } from './opening';
 import { checkTerm, termFields } from './term';
 
 /** A renewal starts the day after the old term ends, or today if that has passed. */
@@ -97,6 +97,7 @@ export const readTopUpForm = (
     typed.addedUnits ?? (card.kind === 'value' ? typed.paidAmount : 0);
   const topUp = { ...typed, addedUnits, bonusUnits: typed.bonusUnits ?? 0 };
 
+  if (!topUpId) checkNotClosed(card, 'paidAmount');
   checkOpenedBy(card, { field: 'day', day: topUp.day }, format);
   checkTerm(
     topUp,
@@ -134,11 +135,11 @@ export const previewTopUp = (
 ) => {
   const amount = (text: string) => peek(units(card, 0, format), text);
   const added = amount(
-    form.addedUnits || (card.kind === 'value' ? form.paidAmount : ''),
+    form.addedUnits.trim() || (card.kind === 'value' ? form.paidAmount : ''),
   );
   const bonus = amount(form.bonusUnits);
   if (!hasBalance(card) || typeof added !== 'number' || bonus === undefined)
     return null;
   const replaced = before ? before.addedUnits + before.bonusUnits : 0;
-  return balanceOf(card) - replaced + added + (bonus ?? 0);
+  return balanceAfter(card, added + (bonus ?? 0) - replaced);
 };

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Instant } from '../../types/time';
 import type { BookingView, TimelineEntry } from '../../types/views';
 
 /** The pages of a long list that have been read so far. */
@@ -13,7 +14,8 @@ export type RowOf<Key extends ListKey> = Key extends `timeline/${string}`
   ? TimelineEntry
   : BookingView;
 
-type AnyList = LoadedList<RowOf<ListKey>> & { revision: number };
+/** With the state of the data, and the time, that it was read for. */
+type AnyList = LoadedList<RowOf<ListKey>> & { revision: number; at: Instant };
 
 export const listsSlice = createSlice({
   name: 'lists',
