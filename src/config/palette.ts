@@ -18,6 +18,7 @@ const light = {
   border: '#e1e5e9',
   hairline: '#f0f0f0',
   inputBorder: '#8292a3',
+  switchThumb: '#ffffff',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
@@ -43,6 +44,7 @@ const dark: Palette = {
   border: '#404040',
   hairline: '#333333',
   inputBorder: '#767676',
+  switchThumb: light.switchThumb,
   scrim: light.scrim,
 };
 

@@ -31,8 +31,19 @@ i18n.init({
 
 export const { t } = i18n;
 
-export const speak = (language: Language) => {
-  if (language === i18n.language) return;
+const load = (language: Language) => {
+  if (i18n.hasResourceBundle(language, 'translation')) return;
   i18n.addResourceBundle(language, 'translation', TRANSLATIONS[language]());
-  i18n.changeLanguage(language);
+};
+
+/** Makes `t` and every screen use the language. */
+export const speak = (language: Language) => {
+  load(language);
+  if (language !== i18n.language) i18n.changeLanguage(language);
+};
+
+/** A `t` for one language, whichever the app is speaking. */
+export const translatorFor = (language: Language) => {
+  load(language);
+  return i18n.getFixedT(language);
 };

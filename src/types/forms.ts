@@ -38,6 +38,8 @@ export interface TopUpForm {
   note: string;
 }
 
+export type FormPhoto = PhotoView | PickedPhoto;
+
 export interface VisitForm {
   cardId: string;
   day: string;
@@ -46,7 +48,7 @@ export interface VisitForm {
   usedUnits: string;
   rating: number | null;
   notes: string;
-  photos: (PhotoView | PickedPhoto)[];
+  photos: FormPhoto[];
 }
 
 export const REMINDER_CHOICES = ['none', 'hour', 'day', 'custom'] as const;
@@ -75,3 +77,10 @@ export interface PauseForm {
   firstDay: string;
   lastDay: string;
 }
+
+export type FieldName = keyof (CardForm &
+  TopUpForm &
+  VisitForm &
+  BookingForm &
+  AdjustmentForm &
+  PauseForm);

@@ -12,8 +12,6 @@ export default {
     history: 'History',
     chart: 'Balance over time',
     chartSummary: 'Balance over time: {{first}} on {{from}}, {{last}} now.',
-    chartForecast: 'Forecast',
-    showAtDesk: 'Show at the desk',
     logVisit: 'Log visit',
     topUp: 'Top up',
     renew: 'Renew',

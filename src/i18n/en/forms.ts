@@ -54,7 +54,6 @@ export default {
     alreadyUsedHint: 'For a card that you started before adding it here.',
     surplus: 'The face value is {{amount}} more than you paid.',
     countAsBonus: 'Count it as bonus',
-    extras: 'More details',
   },
   topUpForm: {
     edit: 'Edit top-up',
@@ -89,16 +88,14 @@ export default {
       figure: 'Refund',
       saved: 'Card closed',
     },
-    now: 'In Stampwell now',
     correction: 'Correction: {{amount}}',
     loss: 'Counted as lost: {{amount}}',
   },
   pauseForm: {
     title: 'Pause card',
     hint: 'For when the store freezes your card. Its end moves by the length of the pause.',
-    length_one: 'A pause of {{count}} day.',
-    length_other: 'A pause of {{count}} days.',
-    newEnd: 'The card will be good through {{day}}.',
+    length_one: 'A pause of {{count}} day',
+    length_other: 'A pause of {{count}} days',
     saved: 'Pause saved',
   },
 } as const;

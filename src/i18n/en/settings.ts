@@ -33,7 +33,6 @@ export default {
     deleteAllTitle: 'Delete all data?',
     deleteAllWarning:
       'Every card, visit, photo, booking and setting on this phone will be deleted. This cannot be undone. Any backup in your cloud is left alone.',
-    deletedAll: 'All data deleted',
   },
   about: {
     onPhone: {

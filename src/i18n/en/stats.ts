@@ -16,6 +16,7 @@ export default {
     paidByMonth: 'Paid by month',
     visitsByCategory: 'Visits by category',
     unused: 'Unused cards',
+    showAll: 'Show all {{total, number}}',
     idle_one: 'No visit for {{count}} day',
     idle_other: 'No visit for {{count}} days',
     neverUsed: 'No visits yet',

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { CircularProgress } from 'react-native-circular-progress';
+import { CATEGORY_EMBLEMS } from '../../config/icons';
+import { useFormat, usePalette } from '../../hooks/surroundings';
+import { useStack } from '../../hooks/useStack';
+import { usageText } from '../../rules/cardWording';
+import { isActive } from '../../rules/status';
+import { usageOf, type Usage } from '../../rules/usage';
+import type { Day } from '../../types/time';
+import type { CardTotals } from '../../types/views';
+import ItemRow from '../ItemRow';
+
+/** A period card's ring is full at a visit a day. */
+const fillOf = (usage: Usage) =>
+  usage && ('percent' in usage ? usage.percent : (usage.perWeek / 7) * 100);
+
+const UsageRow = ({ card, today }: { card: CardTotals; today: Day }) => {
+  const format = useFormat();
+  const stack = useStack();
+  const { brand, faint, border } = usePalette();
+  const usage = usageOf(card, today);
+  return (
+    <ItemRow
+      emblem={CATEGORY_EMBLEMS[card.category]}
+      title={card.storeName}
+      line={card.serviceName}
+      amount={usageText(usage, format)}
+      onPress={() => stack.navigate('CardDetail', { cardId: card.id })}
+      around={icon => (
+        <CircularProgress
+          size={56}
+          width={5}
+          rotation={0}
+          lineCap="round"
+          fill={fillOf(usage) ?? 0}
+          tintColor={isActive(card, today) ? brand : faint}
+          backgroundColor={border}
+        >
+          {() => icon}
+        </CircularProgress>
+      )}
+    />
+  );
+};
+
+export default memo(UsageRow);

@@ -1,0 +1,23 @@
+import { useCallback, useRef } from 'react';
+import { t } from '../i18n';
+import { Refusal } from '../utils/refusal';
+import { showToast } from './toasts';
+
+export const messageOf = (error: unknown) =>
+  error instanceof Refusal ? error.message : t('common.failed');
+
+/** Runs what a tap asks for and reports its failure. Taps are ignored while it runs. */
+export const useAttempt = () => {
+  const busy = useRef(false);
+  return useCallback(async (action: () => Promise<unknown>) => {
+    if (busy.current) return;
+    busy.current = true;
+    try {
+      await action();
+    } catch (error) {
+      showToast(messageOf(error), { isProblem: true });
+    } finally {
+      busy.current = false;
+    }
+  }, []);
+};
