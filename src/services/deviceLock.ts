@@ -26,10 +26,6 @@ export interface DeviceLock {
   hideInSwitcher(hidden: boolean): Promise<void>;
 }
 
-// Broken or locked-out biometrics fall back to the passcode inside the prompt,
-// so these come back only when there is no passcode to ask for either.
-const NO_WAY_TO_CHECK = ['not_available', 'not_enrolled', 'passcode_not_set'];
-
 const FULL_BLUR = 1;
 
 const canLock = async () =>
@@ -46,9 +42,10 @@ export const phoneDeviceLock: DeviceLock = {
       cancelLabel,
       requireConfirmation: false,
     }).catch(() => null);
-    if (!result) return 'refused';
-    if (result.success) return 'unlocked';
-    return NO_WAY_TO_CHECK.includes(result.error) ? 'unavailable' : 'refused';
+    if (result?.success) return 'unlocked';
+    // No error code proves that there is no passcode: Android also answers
+    // 'not_available' when the activity goes away during the prompt.
+    return (await canLock()) ? 'refused' : 'unavailable';
   },
 
   async hideInSwitcher(hidden) {
