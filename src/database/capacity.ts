@@ -37,11 +37,11 @@ const CAPACITY = [
 
 type Stored = Record<(typeof CAPACITY)[number]['measure'], number>;
 
-/** Refuses to hold more than a backup could restore. */
-export const checkCapacity = async (sql: Sql) => {
+/** Refuses to hold more than a backup could restore, counting what is about to be added. */
+export const checkCapacity = async (sql: Sql, added: Partial<Stored> = {}) => {
   const [stored] = await sql.all<Stored>('SELECT * FROM stored');
   for (const { measure, most, unit } of CAPACITY) {
-    if (stored && stored[measure] > most) {
+    if (stored && stored[measure] + (added[measure] ?? 0) > most) {
       throw new Refusal(t(`full.${measure}`, { most: most / unit }));
     }
   }

@@ -23,14 +23,6 @@ import { Refusal } from '../utils/refusal';
 import { change, type Change } from './change';
 import { thenSweep } from './photos';
 
-/** Adds all the cards or none. */
-export const addCards = (inputs: CardInput[]) =>
-  change(({ sql, now, touch }) => {
-    const rows = inputs.map(input => newCardRows(input, now));
-    rows.forEach(({ card }) => touch(card.id));
-    return insertCards(sql, rows);
-  });
-
 const add = async ({ sql, now, touch }: Change, input: CardInput) => {
   const rows = newCardRows(input, now);
   await insertCards(sql, [rows]);

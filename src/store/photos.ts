@@ -1,13 +1,11 @@
 import type { Thunk } from '.';
 import { deleteRow } from '../database/tables';
-import type { VisitForm } from '../types/forms';
+import type { FormPhoto } from '../types/forms';
 import type { PhotoSource, PickedPhoto } from '../types/photos';
 import type { Photo } from '../types/records';
 import { newId } from '../utils/ids';
 import { quietly } from '../utils/promises';
 import { change } from './change';
-
-type FormPhoto = VisitForm['photos'][number];
 
 export const isPicked = (photo: FormPhoto) => 'temporaryPath' in photo;
 
