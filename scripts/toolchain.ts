@@ -20,6 +20,7 @@ export const runTool = (script: string, args: string[]) =>
   execFileSync(process.execPath, [require.resolve(script), ...args], {
     cwd: inProject(),
     encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
   });
 
