@@ -102,6 +102,8 @@ module.exports = {
       'error',
       { basePath: __dirname, zones: ZONES },
     ],
+    // A render prop is called, not mounted, so a new one loses no state.
+    'react/no-unstable-nested-components': ['warn', { allowAsProps: true }],
   },
   overrides: [
     {
