@@ -12,6 +12,7 @@ import { moneyFigure, unitsFigure } from './figures';
 import { guard } from './guard';
 import { inSlices, type Breathe } from './slices';
 import { purchasesFor, unitCap } from './totals';
+import { wordsFor } from './vocabulary';
 
 /** From the first term's start to the last one's end, or to the day that the card was closed. */
 const termOf = (card: CardTotals, purchases: number) => {
@@ -51,8 +52,7 @@ const cellsOf = (card: CardTotals, mark: DecimalMark): Partial<Cells> => {
     balance: hasBalance(card) ? figure(balanceOf(card)) : '',
     memberNumber: guard(card.memberNumber),
     note: guard(card.note),
-    archived:
-      card.archivedAt === null ? '' : t('sheets.words.yes').split(/[,，、]/)[0],
+    archived: card.archivedAt === null ? '' : wordsFor(t, 'yes')[0],
     parts: parts > 1 ? String(parts) : '',
     ...(card.kind === 'count' && {
       totalVisits: figure(card.added),

@@ -67,8 +67,7 @@ export const readSpelling = (cell: string): Spelling => {
   if (month) {
     return a.length === 4 ? dayOf(a, `${month}`, b) : dayOf(b, `${month}`, a);
   }
-  if (a.length === 4) return dayOf(a, b, c);
-  if (text.includes('年')) return dayOf(a, b, c);
+  if (a.length === 4 || text.includes('年')) return dayOf(a, b, c);
   const days = {
     dayFirst: dayOf(c, b, a),
     monthFirst: dayOf(c, a, b),

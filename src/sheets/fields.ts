@@ -47,7 +47,7 @@ export const NUMBER_FIELDS = [
   'balance',
 ] as const;
 
-const labelIn = (translate: TFunction, field: Field) =>
+export const labelIn = (translate: TFunction, field: Field) =>
   field === 'balance' || field === 'archived' || field === 'parts'
     ? translate(`sheets.columns.${field}`)
     : translate(`fields.${field}`);
@@ -62,7 +62,8 @@ const BRACKETS = /[([（]([^()[\]（）]{1,9})[)\]）]\s*$/;
 
 /** A column's name may end in a currency, as in "Amount paid (€)". */
 export const readHeading = (heading: string) => {
-  const sign = signOf(BRACKETS.exec(heading)?.[1] ?? '');
+  const bracketed = BRACKETS.exec(heading)?.[1];
+  const sign = bracketed && signOf(bracketed);
   const name = named(sign ? heading.replace(BRACKETS, '') : heading);
   return { field: name === 'notes' ? 'note' : (name ?? null), sign };
 };

@@ -118,11 +118,11 @@ export const previewOf = async (
   const firstLines = new Map<string, number>();
   await inSlices(drafts, breathe, draft => {
     const row = readRow(draft, reading);
-    if ('reasons' in row) return preview.badRows.push(row);
     const key = Object.values(draft.cells).join('\0');
     const sameAs = firstLines.get(key);
     if (!sameAs) firstLines.set(key, row.line);
-    return cards.push(sameAs ? { ...row, sameAs } : row);
+    if ('reasons' in row) preview.badRows.push(row);
+    else cards.push({ ...row, sameAs });
   });
   const existing = existingAmong(cards, setting.cards);
   preview.cards = cards.filter(card => !existing.has(card));

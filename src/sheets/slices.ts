@@ -1,7 +1,7 @@
 /** Lets the screen draw, or rejects if the work is no longer wanted. */
 export type Breathe = () => Promise<void>;
 
-const ROWS_PER_SLICE = 500;
+const SLICE_MS = 40;
 
 /** Works through a long list without freezing the screen. */
 export const inSlices = async <Item, Result>(
@@ -10,9 +10,12 @@ export const inSlices = async <Item, Result>(
   work: (item: Item) => Result,
 ) => {
   const results: Result[] = [];
-  for (let start = 0; start < items.length; start += ROWS_PER_SLICE) {
-    if (start > 0) await breathe();
-    results.push(...items.slice(start, start + ROWS_PER_SLICE).map(work));
+  let startedAt = performance.now();
+  for (const item of items) {
+    results.push(work(item));
+    if (performance.now() - startedAt < SLICE_MS) continue;
+    await breathe();
+    startedAt = performance.now();
   }
   return results;
 };

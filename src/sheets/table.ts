@@ -34,7 +34,8 @@ const filledCells = ({ cells }: Row) => cells.filter(cell => cell.trim());
 const hasFigure = ({ cells }: Row) =>
   cells.some(cell => /^\s*[^\d\s]{0,3}\s?\d/.test(cell));
 
-const fieldsIn = ({ cells }: Row) => cells.map(cell => readHeading(cell).field);
+const fieldsIn = ({ cells }: Row) =>
+  cells.map(cell => cell && readHeading(cell).field);
 
 /** One alone may be a coincidence, such as a store named Balance. */
 const labelCount = (row: Row) => {

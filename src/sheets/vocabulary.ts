@@ -28,11 +28,14 @@ export const categoryNamed = lookUp(CATEGORIES, (t, category) =>
   t(`categories.${category}`),
 );
 
-const meaning = (words: keyof typeof en.sheets.words, ...more: string[]) => {
+type Words = keyof typeof en.sheets.words;
+
+export const wordsFor = (t: TFunction, words: Words) =>
+  t(`sheets.words.${words}`).split(/[,，、]\s*/);
+
+const meaning = (words: Words, ...more: string[]) => {
   const known = new Set(
-    LANGUAGES.flatMap(language =>
-      translatorFor(language)(`sheets.words.${words}`).split(/[,，、]/),
-    )
+    LANGUAGES.flatMap(language => wordsFor(translatorFor(language), words))
       .concat(more)
       .map(wordKey),
   );

@@ -31,6 +31,7 @@ export default {
       cards: 'New: {{number}}',
       problems: 'With problems: {{number}}',
       existing: 'Skipped: {{number}}',
+      leftOut: 'Columns left out: {{number}}',
     },
     hints: {
       unknown: 'Say what each one holds, or it is left out.',
