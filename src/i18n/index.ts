@@ -3,6 +3,9 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type { Language } from '../types/settings';
 import en from './en';
+import es from './es';
+import hi from './hi';
+import zh from './zh';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,9 +16,9 @@ declare module 'i18next' {
 // Functions, so that only the language in use is evaluated.
 const TRANSLATIONS: Record<Language, () => object> = {
   en: () => en,
-  zh: () => en,
-  es: () => en,
-  hi: () => en,
+  zh: () => zh,
+  es: () => es,
+  hi: () => hi,
 };
 
 export const i18n = createInstance();

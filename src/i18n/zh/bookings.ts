@@ -1,0 +1,63 @@
+import type { Translation } from '../translation';
+
+export default {
+  bookings: {
+    subtitle: '约好的和该约的，都在这里。',
+    new: '新建预约',
+    edit: '编辑预约',
+    lists: { upcoming: '待到店', past: '历史预约' },
+    empty: { upcoming: '暂无预约', past: '暂无历史预约' },
+    emptyHint: {
+      upcoming:
+        '添加预约，到时提醒你。到店三次后，Stampwell 还会建议下次什么时候去。',
+      past: '已完成、已取消和已爽约的预约都保存在这里。',
+    },
+    needsCard: '预约需要关联一张卡，请先添加卡。',
+    status: {
+      completed: '已完成',
+      cancelled: '已取消',
+      missed: '已爽约',
+    },
+    charged: '已扣费',
+    didYouGo: '去了吗？',
+    complete: '完成',
+    cancel: '取消预约',
+    didNotGo: '我没去',
+    wasCharged: '门店扣费了吗？',
+    wasChargedHint: '费用从余额中扣除，不计入到店次数。',
+    yesCharged: '被扣费了',
+    notCharged: '没有扣费',
+    suggested: '建议',
+    dueNow: '该预约了',
+    habit_other: '你大约每 {{count}} 天去一次',
+    dismiss: '忽略',
+    notificationsOff: '通知已关闭',
+    saved_other: '已保存 {{count}} 个预约',
+    cancelled: '预约已取消',
+    markedMissed: '已标记为爽约',
+    dismissed: '下次到店前不再显示',
+    delete: '删除这个预约？',
+    deleteHint: '预约及其提醒会一并删除。',
+  },
+  bookingForm: {
+    reminder: '提醒',
+    reminders: {
+      none: '不提醒',
+      hour: '提前 1 小时',
+      day: '提前 1 天',
+      custom: '自定义',
+    },
+    reminderCount: '提前多久',
+    reminderUnit: '单位',
+    units: { minutes: '分钟', hours: '小时', days: '天' },
+    repeats: '每周重复',
+    weeks: '周数',
+    weeksHint: '每周各生成一个独立的预约。',
+  },
+  notifications: {
+    channel: '提醒',
+    booking: '{{store}}的{{service}}',
+    suggestion: '是不是该预约{{store}}的{{service}}了？',
+    expiry_other: '{{store}}的{{service}}还有 {{count}} 天到期',
+  },
+} satisfies Translation<'zh', 'bookings' | 'bookingForm' | 'notifications'>;
