@@ -92,6 +92,14 @@ describe('a charged no-show', () => {
     expect(await app.rows('adjustments')).toEqual([]);
   });
 
+  test('is taken back from the right card, though the booking moved while its form was open', async () => {
+    const { app, cardId, bookingId } = await startCharged();
+    await editBooking(app, bookingId, { cardId: await addCard(app) });
+    await adjust(app, { reason: 'noShow', cardId, bookingId }, '1');
+    await app.run(setBookingOutcome(bookingId, null));
+    expect(shown(app, cardId).balance).toBe(6);
+  });
+
   test('stays when the booking is moved and then kept', async () => {
     const { app, cardId, bookingId } = await startCharged();
     await editBooking(app, bookingId, { day: '2027-03-09' });

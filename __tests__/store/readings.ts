@@ -4,7 +4,8 @@ import { TABLES } from '../../src/database/tables';
 import { balanceOf } from '../../src/rules/balance';
 import { bookingStatus } from '../../src/rules/bookings';
 import { remainingText, usageText } from '../../src/rules/cardWording';
-import type { StatsSpan } from '../../src/rules/stats';
+import { categoryName } from '../../src/rules/categories';
+import type { CategoryTotal, StatsSpan } from '../../src/rules/stats';
 import { cardStatus, flagsOf } from '../../src/rules/status';
 import { usageOf } from '../../src/rules/usage';
 import { lastDayOf } from '../../src/rules/validity';
@@ -51,6 +52,37 @@ export const stats = async (
 ) => {
   await app.run(loadStats(span, day));
   return app.state().stats!;
+};
+
+export type Figure = [name: string, value: number];
+
+const bars = (of: string, totals: CategoryTotal[]) =>
+  totals.map((bar): Figure => [
+    `${of} ${categoryName(bar).toLowerCase()}`,
+    bar.total,
+  ]);
+
+/** Every figure in Stats that is not zero, for a period such as '2027-03', '2027' or ''. */
+export const figuresIn = async (app: App, period: string) => {
+  const span = period.includes('-') ? 'month' : 'year';
+  const { visits, visitsByCategory, money } = period
+    ? await stats(app, span, `${period}-01-01`.slice(0, 10))
+    : await stats(app);
+  const figures: Figure[] = [
+    ['visits', visits],
+    ...bars('visits', visitsByCategory),
+    ...money.flatMap(({ currency, ...its }): Figure[] => [
+      [`${currency} paid`, its.paid],
+      [`${currency} lost`, its.lost],
+      [`${currency} refunded`, its.refunded],
+      ...bars(currency, its.paidByCategory),
+      ...its.paidByMonth.map(({ month, total }): Figure => [
+        `${currency} ${month}`,
+        total,
+      ]),
+    ]),
+  ];
+  return figures.filter(([, value]) => value !== 0).sort();
 };
 
 export const statement = async (app: App, cardId: string) => {

@@ -1,12 +1,10 @@
 import fc from 'fast-check';
-import { categoryName } from '../../src/rules/categories';
-import type { CategoryTotal } from '../../src/rules/stats';
 import { deleteAllData } from '../../src/store/allData';
 import { archiveCard } from '../../src/store/cards';
 import { startApp, type App } from '../support/app';
 import { addCard, logVisit, topUp } from '../support/builders';
 import { close, editCard } from './actions';
-import { stats } from './readings';
+import { figuresIn, stats, type Figure } from './readings';
 
 const DAYS = [
   '2026-12-31',
@@ -93,8 +91,6 @@ const enter = async (app: App, card: Card) => {
   if (card.end === 'closed') await close(app, id, `${refundOf(card)}`);
 };
 
-type Figure = [name: string, value: number];
-
 const totalsOf = (figures: Figure[]) => {
   const totals: Record<string, number> = {};
   for (const [name, value] of figures)
@@ -136,27 +132,6 @@ const plainFigures = (card: Card, prefix: string) => {
   return figures;
 };
 
-const bars = (of: string, totals: CategoryTotal[]) =>
-  totals.map((bar): Figure => [
-    `${of} ${categoryName(bar).toLowerCase()}`,
-    bar.total,
-  ]);
-
-const shownFigures = (shown: Awaited<ReturnType<typeof stats>>): Figure[] => [
-  ['visits', shown.visits],
-  ...bars('visits', shown.visitsByCategory),
-  ...shown.money.flatMap(({ currency, ...money }): Figure[] => [
-    [`${currency} paid`, money.paid],
-    [`${currency} lost`, money.lost],
-    [`${currency} refunded`, money.refunded],
-    ...bars(currency, money.paidByCategory),
-    ...money.paidByMonth.map(({ month, total }): Figure => [
-      `${currency} ${month}`,
-      total,
-    ]),
-  ]),
-];
-
 test('every figure is a plain sum, across month ends, zones and currencies', async () => {
   const app = await startApp();
   const property = fc.asyncProperty(
@@ -166,18 +141,13 @@ test('every figure is a plain sum, across month ends, zones and currencies', asy
       for (const card of cards) await enter(app, card);
       await app.comeBack('2029-06-01T12:00Z');
       for (const day of [OPENING_DAY, ...DAYS]) {
-        for (const [span, length] of [
-          ['month', 7],
-          ['year', 4],
-          ['all', 0],
-        ] as const) {
+        for (const period of [day.slice(0, 7), day.slice(0, 4), '']) {
           const expected = totalsOf(
-            cards.flatMap(card => plainFigures(card, day.slice(0, length))),
+            cards.flatMap(card => plainFigures(card, period)),
           );
-          const shown = shownFigures(await stats(app, span, day)).filter(
-            ([, value]) => value !== 0,
+          expect(await figuresIn(app, period)).toEqual(
+            Object.entries(expected).sort(),
           );
-          expect(shown.sort()).toEqual(Object.entries(expected).sort());
         }
       }
     },

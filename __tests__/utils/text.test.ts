@@ -20,6 +20,10 @@ test('the joiners that Hindi and Persian words need are kept', () => {
   expect(cleanName('क्\u200dष می\u200cروم')).toBe('क्\u200dष می\u200cروم');
 });
 
+test('half of a surrogate pair is dropped, and a whole one kept', () => {
+  expect(cleanNote('\udfb7𠮷 \ud842')).toBe('𠮷');
+});
+
 test('a note keeps its lines', () => {
   expect(cleanNote(' One\r\n\r\nTwo\rThree ')).toBe('One\n\nTwo\nThree');
 });

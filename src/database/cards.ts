@@ -4,25 +4,13 @@ import type { Sql } from '../types/sql';
 import type { Day } from '../types/time';
 import { insertRows, LISTED, updateRow } from './tables';
 
-export const insertCards = async (
+export const insertCard = async (
   sql: Sql,
-  cards: ReturnType<typeof newCardRows>[],
+  { card, opening, adjustments }: ReturnType<typeof newCardRows>,
 ) => {
-  await insertRows(
-    sql,
-    'cards',
-    cards.map(({ card }) => card),
-  );
-  await insertRows(
-    sql,
-    'topUps',
-    cards.map(({ opening }) => opening),
-  );
-  await insertRows(
-    sql,
-    'adjustments',
-    cards.flatMap(({ adjustments }) => adjustments),
-  );
+  await insertRows(sql, 'cards', [card]);
+  await insertRows(sql, 'topUps', [opening]);
+  await insertRows(sql, 'adjustments', adjustments);
 };
 
 /** The date is final as typed: the pauses so far no longer move it. */

@@ -27,6 +27,9 @@ export const saveAdjustment = (
       request.reason === 'noShow'
         ? await answerBooking(tools, request.bookingId, 'missed')
         : null;
+    // As with a visit, the booking belongs to the card that paid for it.
+    if (missed)
+      await updateRow(sql, 'bookings', missed.id, { cardId: card.id });
     const day = missed
       ? earlier(now.today, localTime(missed.scheduledAt, now.zone).day)
       : now.today;

@@ -1,7 +1,7 @@
 import type { Thunk } from '.';
 import { cancelBookingsAfter } from '../database/bookings';
 import {
-  insertCards,
+  insertCard,
   readFirstEntryDay,
   replaceAlreadyUsed,
   setExpiry,
@@ -25,7 +25,7 @@ import { thenSweep } from './photos';
 
 const add = async ({ sql, now, touch }: Change, input: CardInput) => {
   const rows = newCardRows(input, now);
-  await insertCards(sql, [rows]);
+  await insertCard(sql, rows);
   touch(rows.card.id);
   return rows.card.id;
 };

@@ -1,8 +1,9 @@
 import { groupBy } from './lists';
 
-// iOS cuts stored text at a NUL, and the others have no place in what a person types.
+// iOS cuts stored text at a NUL, half a surrogate pair is not valid UTF-8, and
+// the others have no place in what a person types.
 // eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\x00-\x08\x0e-\x1f\x7f\u200b\ufeff]/g;
+const INVISIBLE = /[\x00-\x08\x0e-\x1f\x7f\u200b\ud800-\udfff\ufeff]/gu;
 
 export const cleanNote = (text: string) =>
   text.replace(INVISIBLE, '').replace(/\r\n?/g, '\n').trim();
