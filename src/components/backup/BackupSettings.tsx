@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useSurroundings } from '../../hooks/surroundings';
 import { useBackup } from '../../hooks/useBackup';
-import { useRestore } from '../../hooks/useRestore';
 import { cloudName } from '../../store/backupAccount';
 import { localTime } from '../../utils/days';
 import SettingGroup from '../SettingGroup';
@@ -10,6 +9,7 @@ import SettingRow from '../SettingRow';
 import AutoBackupRow from './AutoBackupRow';
 import BackupProgress from './BackupProgress';
 import DisconnectRow from './DisconnectRow';
+import { useRestore } from './useRestore';
 
 const BackupSettings = () => {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useRestore } from '../../hooks/useRestore';
 import { cloudName } from '../../store/backupAccount';
 import Button from '../Button';
 import BackupProgress from './BackupProgress';
+import { useRestore } from './useRestore';
 
 const RestoreButton = () => {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ const RestoreButton = () => {
   const attempt = useAttempt();
   const { choose } = useDialogs();
   const restore = useRestore();
-  const busy = useAppSelector(state => state.backup.job !== null);
+  const busy = useAppSelector(state => state.backup.progress !== null);
 
   const askWhere = async () => {
     const cloud = dispatch(cloudName());
@@ -26,17 +26,15 @@ const RestoreButton = () => {
     });
     if (source) await restore[source]();
   };
+  // In the button's place, since on a small phone anything below it is out of sight.
+  if (busy) return <BackupProgress jobs={['restore', 'restoreFile']} />;
   return (
-    <>
-      <Button
-        icon="download-cloud"
-        look="soft"
-        label={t('backup.start.button')}
-        disabled={busy}
-        onPress={() => attempt(askWhere)}
-      />
-      <BackupProgress jobs={['restore', 'restoreFile']} />
-    </>
+    <Button
+      icon="download-cloud"
+      look="soft"
+      label={t('backup.start.button')}
+      onPress={() => attempt(askWhere)}
+    />
   );
 };
 
