@@ -25,8 +25,7 @@ const Figure = ({ label, values, colour }: Props) =>
 
 const styles = StyleSheet.create({
   figure: {
-    flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '48%',
     maxWidth: '100%',
     alignSelf: 'flex-start',
   },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Emblem } from '../config/icons';
-import { RADIUS, SPACE } from '../config/layout';
+import { RADIUS, SPACE, TOUCH } from '../config/layout';
 import { usePalette } from '../hooks/surroundings';
 import Icon from './Icon';
-import Row, { layout } from './Row';
+import Row from './Row';
 import Tap from './Tap';
 import Text from './Text';
 
@@ -28,7 +28,7 @@ const Notice = ({ message, tone = 'brand', icon, action, children }: Props) => {
         size={18}
         colour={tone}
       />
-      <Row wrap spread style={layout.fill}>
+      <Row wrap spread style={styles.words}>
         <View style={styles.message}>
           <Text variant="detail">{message}</Text>
         </View>
@@ -48,11 +48,14 @@ const Notice = ({ message, tone = 'brand', icon, action, children }: Props) => {
 const styles = StyleSheet.create({
   notice: {
     paddingHorizontal: SPACE.gap,
+    minHeight: TOUCH,
     borderRadius: RADIUS.row,
     gap: SPACE.tight,
   },
-  message: { flexShrink: 1, paddingVertical: 10 },
-  action: { justifyContent: 'center', maxWidth: '100%' },
+  words: { flex: 1, paddingVertical: 10 },
+  message: { flexShrink: 1 },
+  // Its full height can be tapped without spreading the lines.
+  action: { justifyContent: 'center', maxWidth: '100%', marginVertical: -10 },
   link: { textDecorationLine: 'underline' },
 });
 

@@ -110,7 +110,7 @@ export const PAGE_LIST = {
   ItemSeparatorComponent: () => <View style={styles.gap} />,
   ListHeaderComponentStyle: [layout.stack, styles.header],
   initialNumToRender: 6,
-  windowSize: 3,
+  windowSize: 5,
 };
 
 export default Page;

@@ -43,7 +43,11 @@ const Tabs = <Key extends string>({
           role="tab"
           aria-selected={key === selected}
           onPress={() => onSelect(key)}
-          style={[styles.tab, key === selected && look.on]}
+          style={[
+            styles.tab,
+            keys.length === 2 && styles.half,
+            key === selected && look.on,
+          ]}
         >
           <Text
             centred
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 6,
   },
+  half: { minWidth: '50%' },
   underlined: { borderBottomWidth: 1 },
   underline: { borderBottomWidth: 2, paddingTop: 2 },
   segments: { borderWidth: 1, borderRadius: RADIUS.panel, padding: SPACE.hair },

@@ -17,6 +17,8 @@ const Text = ({
   ...props
 }: Props) => (
   <PlainText
+    // Large type grows less than small, as in the system's own screens.
+    maxFontSizeMultiplier={variant === 'heading' ? 1.5 : undefined}
     {...props}
     style={[
       styles[variant],

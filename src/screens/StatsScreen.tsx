@@ -64,6 +64,7 @@ const StatsScreen = () => {
       <FlatList
         {...PAGE_LIST}
         initialNumToRender={4}
+        windowSize={3}
         data={hasActivity && stats ? rows : []}
         renderItem={({ item }) => item}
         ListHeaderComponent={

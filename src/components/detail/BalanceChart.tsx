@@ -83,8 +83,8 @@ const BalanceChart = ({ card, points, forecast }: Props) => {
           <Circle cx={x(latest)} cy={y(latest.balance)} r={4} fill={brand} />
         </Svg>
       </View>
-      <Row>
-        <Text variant="caption" colour="quiet" style={styles.start}>
+      <Row wrap>
+        <Text variant="caption" colour="quiet">
           {caption(first)}
         </Text>
         <Text variant="caption" colour="quiet" style={styles.end}>
@@ -97,8 +97,7 @@ const BalanceChart = ({ card, points, forecast }: Props) => {
 
 const styles = StyleSheet.create({
   plot: { aspectRatio: WIDTH / HEIGHT },
-  start: { flex: 1 },
-  end: { flex: 1, textAlign: 'right' },
+  end: { flexGrow: 1, textAlign: 'right' },
 });
 
 export default BalanceChart;

@@ -9,7 +9,6 @@ const AmountField = ({
 }: FieldProps & { currency?: string; placeholder?: string }) => (
   <TextField
     {...props}
-    selectTextOnFocus
     unit={currency}
     inputMode={currency ? 'decimal' : 'numeric'}
   />

@@ -15,11 +15,20 @@ export interface FieldProps {
 interface Props extends Omit<FieldProps, 'name'> {
   error?: { message?: string };
   children: ReactNode;
+  below?: ReactNode;
   ref?: Ref<View>;
 }
 
 /** A label above a control, and the reason for an error below it. */
-const Field = ({ label, hint, optional, error, children, ref }: Props) => {
+const Field = ({
+  label,
+  hint,
+  optional,
+  error,
+  children,
+  below,
+  ref,
+}: Props) => {
   const { t } = useTranslation();
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
@@ -42,6 +51,7 @@ const Field = ({ label, hint, optional, error, children, ref }: Props) => {
           {hint}
         </Text>
       )}
+      {below}
     </View>
   );
 };

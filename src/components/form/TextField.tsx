@@ -13,14 +13,25 @@ const TextField = ({
   suggestions,
   ...input
 }: Props) => {
-  const {
-    field,
-    fieldState: { error },
-  } = useController({ name });
+  const { field, fieldState } = useController({ name });
+  const { error } = fieldState;
   return (
-    <Field label={label} hint={hint} optional={optional} error={error}>
+    <Field
+      {...{ label, hint, optional, error }}
+      below={
+        suggestions && (
+          <Suggestions
+            names={suggestions}
+            typed={field.value}
+            onPick={field.onChange}
+          />
+        )
+      }
+    >
       <InputBox
         autoComplete="off"
+        // A filled-in number is usually replaced, not edited.
+        selectTextOnFocus={Boolean(input.inputMode && field.value)}
         {...(suggestions && { autoCapitalize: 'words', autoCorrect: false })}
         {...input}
         ref={field.ref}
@@ -30,13 +41,6 @@ const TextField = ({
         value={field.value}
         onChangeText={field.onChange}
       />
-      {suggestions && (
-        <Suggestions
-          names={suggestions}
-          typed={field.value}
-          onPick={field.onChange}
-        />
-      )}
     </Field>
   );
 };

@@ -29,7 +29,11 @@ const Message = ({
   return (
     <Row
       role="status"
-      style={[styles.toast, { backgroundColor: isProblem ? bad : strong }]}
+      style={[
+        styles.toast,
+        !undo && styles.untouchable,
+        { backgroundColor: isProblem ? bad : strong },
+      ]}
     >
       <Row style={styles.words}>
         <Icon
@@ -72,6 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.card,
     borderRadius: RADIUS.row,
   },
+  untouchable: { pointerEvents: 'none' },
   words: { flex: 1, paddingVertical: 14 },
   text: { flex: 1 },
   undo: { justifyContent: 'center' },
