@@ -25,6 +25,9 @@ export const CHUNK_BYTES = 32 * 1024;
 /** Gzip adds a little to what it cannot shrink. */
 export const MOST_GZIPPED_BYTES = CHUNK_BYTES + 1024;
 
+/** A stored byte that is not valid UTF-8 is written as three. */
+export const MOST_INFLATED_BYTES = 3 * CHUNK_BYTES;
+
 export const MOST_MANIFEST_BYTES = 2_000_000;
 
 export const rowsName = (table: Table, serial: number) =>

@@ -11,6 +11,8 @@ import {
 import { checkLimit, damaged, foreign } from './problems';
 import { openTar } from './tar';
 
+const LANES = 8;
+
 export const readText = async (files: Files, path: string) =>
   new TextDecoder().decode(await files.readBytes(path));
 
@@ -37,13 +39,31 @@ export const openBundle = async (
   await tar.extract({ name: SEAL, size: seal.length }, sealCopy);
   if ((await readText(files, sealCopy)) !== seal) throw damaged();
 
+  const extract = async (entry: Entry, to: string, lane?: number) => {
+    await tar.extract(entry, to, lane);
+    if ((await files.sha256(to)) !== entry.sha256) throw damaged();
+    onProgress(tar.shareRead());
+  };
+
   return {
     bytes,
     manifest: parseManifest(await readText(files, manifestCopy)),
-    extract: async (entry: Entry, to: string) => {
-      await tar.extract(entry, to);
-      if ((await files.sha256(to)) !== entry.sha256) throw damaged();
-      onProgress(tar.shareRead());
+    extract,
+    /** A few at a time, since each mostly waits for the disk. No two in one lane overlap. */
+    extractAll: async (
+      entries: Entry[],
+      pathFor: (entry: Entry, lane: number) => string,
+    ) => {
+      for (let done = 0; done < entries.length; done += LANES) {
+        const batch = entries
+          .slice(done, done + LANES)
+          .map(async (entry, lane) =>
+            extract(entry, pathFor(entry, lane), lane),
+          );
+        // After a failure, nothing may still be writing when the files are swept.
+        await Promise.allSettled(batch);
+        await Promise.all(batch);
+      }
     },
     end: tar.end,
   };

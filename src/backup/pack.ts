@@ -120,14 +120,13 @@ const write = async (
 
 const verify = async ({ files, folder, begin }: Workshop, path: string) => {
   try {
-    const { manifest, extract, end } = await openBundle(
+    const { manifest, extractAll, end } = await openBundle(
       files,
       path,
       folder,
       begin('checking'),
     );
-    for (const entry of manifest.entries)
-      await extract(entry, `${folder}/entry`);
+    await extractAll(manifest.entries, (_, lane) => `${folder}/entry-${lane}`);
     await end();
   } catch (error) {
     throw error instanceof BadBundle

@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { z } from 'zod';
 import type { Counts } from '../database/snapshot';
 import { COLUMNS, TABLES, type Table } from '../database/tables';
 import type { CardKind, Records } from '../types/records';
@@ -9,18 +10,21 @@ import { ROW_SCHEMAS } from './rowSchemas';
 /** A row's values, in column order. */
 export type Values = SqlValue[];
 
-const hasShape = (table: Table, rows: unknown): rows is Values[] => {
-  const columns: string[] = COLUMNS[table];
-  const schemas: Record<string, z.ZodType> = ROW_SCHEMAS[table];
+const listOf = weakMapMemoize((schema: z.ZodType) => z.array(schema));
+
+const hasShape = <Name extends Table>(
+  table: Name,
+  rows: unknown,
+): rows is Values[] => {
+  const columns = COLUMNS[table];
   return (
     Array.isArray(rows) &&
     rows.every(row => Array.isArray(row) && row.length === columns.length) &&
     // By column, since most repeat a few values and each needs checking only once.
-    columns.every((column, index) =>
-      [...new Set(rows.map(row => row[index]))].every(
-        value => schemas[column]?.safeParse(value).success,
-      ),
-    )
+    columns.every((column, index) => {
+      const distinct = [...new Set(rows.map(row => row[index]))];
+      return listOf(ROW_SCHEMAS[table][column]).safeParse(distinct).success;
+    })
   );
 };
 

@@ -25,10 +25,18 @@ const clockDay = z
   .refine(text => isDay(text) && text >= CLOCK.from && text <= CLOCK.until);
 const typedDay = z.string().refine(isAllowedDay);
 
+/** Half an emoji comes back from SQLite as up to three of these. */
+const UNREADABLE = /\ufffd/g;
+
 const textUpTo = (most: number) =>
   z
     .string()
-    .refine(text => text !== '' && fitsIn(text, most) && !text.includes('\0'));
+    .refine(
+      text =>
+        text !== '' &&
+        fitsIn(text.replace(UNREADABLE, ''), most) &&
+        !text.includes('\0'),
+    );
 const name = textUpTo(LIMITS.nameLength);
 const note = textUpTo(LIMITS.noteLength).nullable();
 

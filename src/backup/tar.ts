@@ -96,35 +96,37 @@ export const openTar = async (
     if (start + length > size) throw damaged();
     await files.slice(path, to, start, start + length);
   };
-  const textAt = async (start: number, length: number) => {
-    const piece = `${workFolder}/header`;
+  const textAt = async (start: number, length: number, lane = 0) => {
+    const piece = `${workFolder}/header-${lane}`;
     await cut(start, length, piece);
     return decoder.decode(await files.readBytes(piece));
+  };
+  const expectAt = async (start: number, bytes: Uint8Array, lane?: number) => {
+    if ((await textAt(start, bytes.length, lane)) !== decoder.decode(bytes))
+      throw damaged();
   };
 
   const head = await textAt(0, BLOCK);
   const field = (at: number) => head.slice(at, head.indexOf('\0', at));
   const seconds = parseInt(field(AT.time), 8);
   let position = 0;
-  const pass = async (expected: Uint8Array) => {
-    if ((await textAt(position, expected.length)) !== decoder.decode(expected))
-      throw damaged();
-    position += expected.length;
-  };
 
   return {
     /** As the file claims it, unchecked. */
     first: { name: field(AT.name), size: parseInt(field(AT.size), 8) },
-    shareRead: () => position / size,
-    /** Copies out the next file, which must have this header. */
-    extract: async (header: TarHeader, to: string) => {
-      await pass(leadIn(position, header, seconds));
-      await cut(position, header.size, to);
-      position += header.size;
+    shareRead: () => Math.min(1, position / size),
+    /** Copies out the next file, which must have this header. Calls in different lanes may overlap. */
+    extract: async (header: TarHeader, to: string, lane?: number) => {
+      const start = position;
+      const before = leadIn(start, header, seconds);
+      position += before.length + header.size;
+      await expectAt(start, before, lane);
+      await cut(start + before.length, header.size, to);
     },
     end: async () => {
-      await pass(leadOut(position));
-      if (position !== size) throw damaged();
+      const after = leadOut(position);
+      if (position + after.length !== size) throw damaged();
+      await expectAt(position, after);
     },
   };
 };

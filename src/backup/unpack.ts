@@ -2,12 +2,11 @@ import { z } from 'zod';
 import { COLUMNS, insertJsonRows, type Table } from '../database/tables';
 import { preferencesFrom } from '../rules/settings';
 import type { OnProgress } from '../services/cloudBackup';
-import type { Preferences } from '../types/settings';
 import type { Sql } from '../types/sql';
 import { gunzip } from './gzip';
 import {
-  CHUNK_BYTES,
   MOST_GZIPPED_BYTES,
+  MOST_INFLATED_BYTES,
   photoIdIn,
   SETTINGS,
   tableIn,
@@ -53,7 +52,7 @@ const createPhotoHomes = ({ photoFolder }: Workshop, entries: Entry[]) => {
  */
 export const unpackBundle = async (shop: Workshop, path: string) => {
   const { files, folder } = shop;
-  const { bytes, manifest, extract, end } = await openBundle(
+  const { bytes, manifest, extract, extractAll, end } = await openBundle(
     files,
     path,
     folder,
@@ -67,7 +66,7 @@ export const unpackBundle = async (shop: Workshop, path: string) => {
     await extract(entry, `${folder}/entry`);
     const gzipped = await files.readBytes(`${folder}/entry`);
     const json = orDamaged(() => gunzip(gzipped));
-    if (json.length > CHUNK_BYTES) throw damaged();
+    if (json.length > MOST_INFLATED_BYTES) throw damaged();
     const value: unknown = orDamaged(() =>
       JSON.parse(new TextDecoder().decode(json)),
     );
@@ -89,23 +88,20 @@ export const unpackBundle = async (shop: Workshop, path: string) => {
     chunks.push({ table, file });
   };
 
-  let preferences: Preferences | undefined;
-  for (const entry of manifest.entries) {
+  const [settings, ...entries] = manifest.entries;
+  if (settings?.name !== SETTINGS) throw damaged();
+  const stored = await inflate(settings);
+  const preferences = preferencesFrom(
+    orDamaged(() => z.looseObject({}).parse(stored.value)),
+  );
+  for (const entry of entries) {
     const table = tableIn(entry.name);
-    if (table) {
-      await setRowsAside(table, entry);
-    } else if (entry.name === SETTINGS) {
-      const { value } = await inflate(entry);
-      preferences = preferencesFrom(
-        orDamaged(() => z.looseObject({}).parse(value)),
-      );
-    } else {
-      await extract(entry, homes.take(entry));
-    }
+    if (!table) break;
+    await setRowsAside(table, entry);
   }
-  await end();
   checker.finish(manifest.counts);
-  if (!preferences) throw damaged();
+  await extractAll(entries.slice(chunks.length), homes.take);
+  await end();
   // With their indexes, and once more in the log.
   await checkRoom(files, 4 * rowBytes);
 

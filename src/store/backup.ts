@@ -41,12 +41,14 @@ const replaceableBackups =
 /** For a job that has connected. */
 export const sendBackup =
   (job: Job, mayReplace: MayReplace): Thunk<Promise<BackupResult | null>> =>
-  async (dispatch, getState, { cloud }) => {
-    const checkHasCards = () => {
-      if (!selectHasCards(getState()))
+  async (dispatch, getState, { cloud, inTurn }) => {
+    // Waits for a "Delete all data" that is under way.
+    const settledState = () => inTurn.settings(getState);
+    const checkHasCards = async () => {
+      if (!selectHasCards(await settledState()))
         throw new Refusal(t('backup.problems.noCards'));
     };
-    checkHasCards();
+    await checkHasCards();
     let replaceable = await dispatch(replaceableBackups(job, mayReplace));
     if (!replaceable) return null;
     const { missingPhotos, ...bundle } = await dispatch(pack(job));
@@ -59,7 +61,7 @@ export const sendBackup =
       if (!replaceable) return null;
     }
     // Or the user may have deleted all data.
-    checkHasCards();
+    await checkHasCards();
 
     // Noted first, so that a sudden stop cannot leave this install a stranger to its own backup.
     await dispatch(
@@ -67,7 +69,7 @@ export const sendBackup =
     );
     await cloud.upload(bundle, job.begin('uploading'));
     // It is no longer known if all data was deleted during the upload.
-    if (getState().settings.knownBackups.includes(bundle.madeAt)) {
+    if ((await settledState()).settings.knownBackups.includes(bundle.madeAt)) {
       await dispatch(updateSettings({ lastBackupAt: bundle.madeAt }));
     }
     dispatch(backupChanged({ autoFailure: null }));

@@ -65,7 +65,7 @@ export const asJob =
         pause,
       });
     } catch (error) {
-      if (error instanceof Refusal) throw error;
+      if (error instanceof Refusal && !error.cause) throw error;
       // Each library words a full disk in its own way, so the disk is asked.
       const lack = await checkRoom(files, 0).catch((found: unknown) => found);
       throw lack instanceof Refusal ? lack : error;
