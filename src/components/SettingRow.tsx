@@ -1,4 +1,10 @@
-import { Pressable, Switch, View } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  Switch,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import type { Emblem } from '../config/icons';
 import { usePalette } from '../hooks/surroundings';
 import Icon from './Icon';
@@ -17,6 +23,9 @@ interface Props extends Emblem {
   onPress?(): unknown;
 }
 
+/** With less room than this, the words go under the icon. */
+const NARROWEST_WORDS = 100;
+
 const SettingRow = ({
   title,
   detail,
@@ -26,13 +35,14 @@ const SettingRow = ({
   ...emblem
 }: Props) => {
   const { brand, inputBorder, switchThumb } = usePalette();
+  const { fontScale } = useWindowDimensions();
   const press = () => {
     onPress?.();
   };
   const label = (
-    <>
+    <Row style={styles.label}>
       <IconCircle {...emblem} size={50} />
-      <View style={layout.fill}>
+      <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
         <Text variant="title">{title}</Text>
         {detail && (
           <Text variant="detail" colour="quiet">
@@ -40,7 +50,7 @@ const SettingRow = ({
           </Text>
         )}
       </View>
-    </>
+    </Row>
   );
   if (!onPress) return <Row>{label}</Row>;
   if (on === undefined) {
@@ -75,5 +85,10 @@ const SettingRow = ({
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  label: { flex: 1, flexWrap: 'wrap', rowGap: 4 },
+  words: { flexGrow: 1, minWidth: 'auto', maxWidth: '100%' },
+});
 
 export default SettingRow;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
-import { useFormat } from '../../hooks/surroundings';
+import { useAmounts } from '../../hooks/useAmounts';
 import { selectWorth } from '../../store/selectors';
 import Figure from '../Figure';
 import Row from '../Row';
@@ -8,13 +8,8 @@ import Surface from '../Surface';
 
 const WorthSummary = () => {
   const { t } = useTranslation();
-  const worth = useAppSelector(selectWorth);
-  const format = useFormat();
-  const amounts = (figure: 'left' | 'atRisk') =>
-    worth
-      .filter(total => total[figure] > 0)
-      .map(total => format.money(total[figure], total.currency));
-  const left = amounts('left');
+  const { amounts } = useAmounts(useAppSelector(selectWorth));
+  const left = amounts(total => total.left);
   return (
     left.length > 0 && (
       <Surface panel>
@@ -22,7 +17,7 @@ const WorthSummary = () => {
           <Figure label={t('cards.prepaidLeft')} values={left} colour="brand" />
           <Figure
             label={t('cards.atRisk')}
-            values={amounts('atRisk')}
+            values={amounts(total => total.atRisk)}
             colour="caution"
           />
         </Row>

@@ -1,11 +1,11 @@
 import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/surroundings';
+import { useAmounts } from '../../hooks/useAmounts';
 import { categoryName } from '../../rules/categories';
 import type { CategoryTotal, Stats, StatsSpan } from '../../rules/stats';
 import { joinParts } from '../../utils/text';
 import Figure from '../Figure';
-import Notice from '../Notice';
 import Row from '../Row';
 import Surface from '../Surface';
 import Bars from './Bars';
@@ -16,15 +16,8 @@ const named = (totals: CategoryTotal[]) =>
 const PeriodFigures = ({ stats }: { stats: Stats & { span: StatsSpan } }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { money, visits, visitsByCategory, span } = stats;
-  if (money.length === 0 && visits === 0) {
-    return <Notice tone="quiet" message={t('stats.quietPeriod')} />;
-  }
-  const amounts = (figure: 'paid' | 'lost' | 'refunded') =>
-    money
-      .filter(each => each[figure] > 0)
-      .map(each => format.money(each[figure], each.currency));
-  const paid = amounts('paid');
+  const { totals, amounts, zero } = useAmounts(stats.money);
+  const paid = amounts(total => total.paid);
 
   return (
     <>
@@ -32,23 +25,26 @@ const PeriodFigures = ({ stats }: { stats: Stats & { span: StatsSpan } }) => {
         <Row wrap>
           <Figure
             label={t('stats.totalPaid')}
-            values={paid.length > 0 ? paid : [format.number(0)]}
+            values={paid.length > 0 ? paid : [zero]}
             colour="brand"
           />
-          <Figure label={t('stats.visits')} values={[format.number(visits)]} />
+          <Figure
+            label={t('stats.visits')}
+            values={[format.number(stats.visits)]}
+          />
           <Figure
             label={t('stats.lost')}
-            values={amounts('lost')}
+            values={amounts(total => total.lost)}
             colour="bad"
           />
           <Figure
             label={t('stats.refunds')}
-            values={amounts('refunded')}
+            values={amounts(total => total.refunded)}
             colour="good"
           />
         </Row>
       </Surface>
-      {money.map(({ currency, paidByCategory, paidByMonth }) => {
+      {totals.map(({ currency, paidByCategory, paidByMonth }) => {
         const write = (total: number) => format.money(total, currency);
         const titled = (title: string) =>
           joinParts(title, paid.length > 1 && currency);
@@ -64,7 +60,7 @@ const PeriodFigures = ({ stats }: { stats: Stats & { span: StatsSpan } }) => {
               bars={named(paidByCategory)}
               write={write}
             />
-            {span === 'year' && (
+            {stats.span === 'year' && (
               <Bars
                 title={titled(t('stats.paidByMonth'))}
                 bars={months()}
@@ -76,7 +72,7 @@ const PeriodFigures = ({ stats }: { stats: Stats & { span: StatsSpan } }) => {
       })}
       <Bars
         title={t('stats.visitsByCategory')}
-        bars={named(visitsByCategory)}
+        bars={named(stats.visitsByCategory)}
         write={format.number}
         tone="good"
       />

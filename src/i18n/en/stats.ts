@@ -7,7 +7,6 @@ export default {
     empty: 'Log visits to see statistics',
     emptyHint:
       'Your spending, your visits and any cards that sit unused will show here.',
-    quietPeriod: 'No payments or visits in this period.',
     totalPaid: 'Total paid',
     visits: 'Visits',
     lost: 'Lost to expiry',
