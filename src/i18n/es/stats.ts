@@ -9,7 +9,6 @@ export default {
     empty: 'Registra visitas para ver estadísticas',
     emptyHint:
       'Aquí verás tus gastos, tus visitas y las tarjetas que no estás usando.',
-    quietPeriod: 'No hay pagos ni visitas en este periodo.',
     totalPaid: 'Total pagado',
     visits: 'Visitas',
     lost: 'Perdido al vencer',

@@ -8,7 +8,6 @@ export default {
     next: '下一时段',
     empty: '记录到店后即可查看统计',
     emptyHint: '你的支出、到店次数和闲置的卡都会显示在这里。',
-    quietPeriod: '这段时间没有支出或到店记录。',
     totalPaid: '总支出',
     visits: '到店次数',
     lost: '过期损失',
