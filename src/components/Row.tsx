@@ -17,7 +17,7 @@ const Row = ({ wrap, spread, style, ...props }: Props) => (
 
 export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
-  wrap: { flexWrap: 'wrap', gap: SPACE.tight },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%', gap: SPACE.tight },
   spread: { justifyContent: 'space-between', rowGap: 0 },
   fill: { flex: 1 },
   stack: { gap: SPACE.gap },

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { createContext, use, type ComponentProps } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -11,11 +11,15 @@ export type TapProps = Omit<ComponentProps<typeof Pressable>, 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
+/** True within a row that is being swiped, where letting go must not count as a tap. */
+export const Swiping = createContext(false);
+
 /** Anything that can be tapped: big enough for a thumb, and dimmed while pressed. */
 const Tap = ({ style, ...props }: TapProps) => (
   <Pressable
     role="button"
     {...props}
+    onPress={use(Swiping) ? undefined : props.onPress}
     style={({ pressed }) => [
       styles.target,
       style,

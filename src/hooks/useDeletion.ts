@@ -10,7 +10,7 @@ export const useDeletion = () => {
   const dispatch = useAppDispatch();
   const { confirm } = useDialogs();
   return useCallback(
-    async (title: string, message: string, deletion: Thunk) => {
+    async (title: string, message: string, deletion?: Thunk) => {
       if (
         !(await confirm({
           title,
@@ -20,7 +20,7 @@ export const useDeletion = () => {
         }))
       )
         return false;
-      await dispatch(deletion);
+      if (deletion) await dispatch(deletion);
       showToast(t('detail.deleted'));
       return true;
     },

@@ -1,5 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import BookingBadges from '../components/bookings/BookingBadges';
 import BookingShortcuts from '../components/bookings/BookingShortcuts';
 import ScheduleFields from '../components/bookings/ScheduleFields';
 import AppointmentFields from '../components/form/AppointmentFields';
@@ -45,6 +46,7 @@ const BookingFormScreen = ({ route }: ScreenProps<'BookingForm'>) => {
           ))
       }
     >
+      {booking && <BookingBadges booking={booking} at={now.at} />}
       {booking && !booking.outcome && <BookingShortcuts booking={booking} />}
       <AppointmentFields card={card} />
       <ScheduleFields card={card} canRepeat={!booking} />

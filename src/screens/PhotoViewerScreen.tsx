@@ -35,30 +35,26 @@ const PhotoViewerScreen = ({
       zoomed: false,
     });
   const remove = async () => {
-    if (params.inForm || isPicked(photo)) {
-      // Merged into the form's own parameters.
-      return navigation.dispatch(
+    const isStored = !params.inForm && !isPicked(photo);
+    const deletion = isStored ? deletePhoto(photo.id) : undefined;
+    if (
+      !(await askToDelete(t('photos.delete'), t('photos.deleteHint'), deletion))
+    )
+      return;
+    const others = photos.filter(each => each !== photo);
+    if (!isStored) {
+      navigation.dispatch(
         StackActions.popTo(
           'VisitForm',
           { removedPhoto: photo },
           { merge: true },
         ),
       );
+    } else if (others.length === 0) {
+      navigation.goBack();
+    } else {
+      show(index, others);
     }
-    if (
-      !(await askToDelete(
-        t('photos.delete'),
-        t('photos.deleteHint'),
-        deletePhoto(photo.id),
-      ))
-    )
-      return;
-    if (photos.length === 1) navigation.goBack();
-    else
-      show(
-        index,
-        photos.filter(each => each !== photo),
-      );
   };
 
   return (

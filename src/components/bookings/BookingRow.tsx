@@ -11,15 +11,13 @@ import type { Now } from '../../types/time';
 import type { BookingView } from '../../types/views';
 import { localTime } from '../../utils/days';
 import { joinParts } from '../../utils/text';
-import Badge from '../Badge';
 import Button from '../Button';
 import ItemRow from '../ItemRow';
 import Row from '../Row';
 import Text from '../Text';
+import BookingBadges from './BookingBadges';
 import NotificationsOff from './NotificationsOff';
 import SwipeActions from './SwipeActions';
-
-const TONES = { completed: 'good', cancelled: 'quiet', missed: 'bad' } as const;
 
 const BookingRow = ({ booking, now }: { booking: BookingView; now: Now }) => {
   const { t } = useTranslation();
@@ -49,18 +47,7 @@ const BookingRow = ({ booking, now }: { booking: BookingView; now: Now }) => {
         <>
           <Row wrap>
             <Text variant="title">{when}</Text>
-            {isOverdue && (
-              <Badge tone="caution" label={t('bookings.didYouGo')} />
-            )}
-            {!isScheduled && (
-              <Badge
-                tone={TONES[status]}
-                label={t(`bookings.status.${status}`)}
-              />
-            )}
-            {booking.charged === 1 && (
-              <Badge tone="caution" label={t('bookings.charged')} />
-            )}
+            <BookingBadges booking={booking} at={now.at} />
           </Row>
           {booking.note && <Text variant="detail">{booking.note}</Text>}
         </>

@@ -4,6 +4,7 @@ import { Swipeable } from 'react-native-gesture-handler';
 import type { Emblem } from '../../config/icons';
 import { SPACE } from '../../config/layout';
 import IconCircle from '../IconCircle';
+import { Swiping } from '../Tap';
 
 interface Props {
   onComplete(): void;
@@ -35,8 +36,7 @@ const SwipeActions = ({ onComplete, onCancel, children }: Props) => {
         else onCancel();
       }}
     >
-      {/* Or letting go would also count as a tap. */}
-      <View style={isSwiping && styles.untouchable}>{children}</View>
+      <Swiping value={isSwiping}>{children}</Swiping>
     </Swipeable>
   );
 };
@@ -44,7 +44,6 @@ const SwipeActions = ({ onComplete, onCancel, children }: Props) => {
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
   action: { justifyContent: 'center', paddingHorizontal: SPACE.page },
-  untouchable: { pointerEvents: 'box-only' },
 });
 
 export default SwipeActions;
