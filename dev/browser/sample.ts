@@ -4,7 +4,9 @@ import { parameter, setParameter } from './address';
 import { drawReceipt } from './receipt';
 
 const sampleInAddress = (): Sample => {
-  const sample = new Map(Object.entries(SAMPLES)).get(parameter('sample'));
+  const asked = parameter('sample');
+  if (asked.startsWith('{')) return JSON.parse(asked);
+  const sample = new Map(Object.entries(SAMPLES)).get(asked);
   if (!sample)
     throw new Error(`The samples are: ${Object.keys(SAMPLES).join(', ')}`);
   return sample !== 'demo' && parameter('photos') === 'none'

@@ -105,6 +105,11 @@ export const createNodeServices = (folder: string) => {
       photoPicker: photoPicker.state,
       sharing: sharing.controls,
     },
+    /** Waits for the work that an action put off, such as planning reminders. */
+    settle: async () => {
+      do await nextTurn();
+      while (device.faults.isBusy());
+    },
     /** Kills the app: its calls no longer return, and an open transaction is lost. */
     stop: async () => {
       await device.faults.stop();
