@@ -15,7 +15,7 @@ export default {
     chart: 'Evolución del saldo',
     chartSummary:
       'Evolución del saldo: {{first}} el {{from}} y {{last}} ahora.',
-    logVisit: 'Registrar visita',
+    logVisit: 'Añadir visita',
     topUp: 'Recargar',
     renew: 'Renovar',
     book: 'Reservar',

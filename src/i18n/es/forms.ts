@@ -49,7 +49,7 @@ export default {
     edit: 'Editar tarjeta',
     saved: 'Tarjeta guardada',
     kindHint: {
-      count: 'Un número de visitas, como un bono de 10 clases.',
+      count: 'Un número de visitas, como 10 clases.',
       value: 'Saldo a favor del que se descuenta cada visita.',
       period: 'Visitas ilimitadas entre dos fechas.',
     },
@@ -67,7 +67,7 @@ export default {
   visitForm: {
     edit: 'Editar visita',
     saved: 'Visita guardada',
-    logAnyway: 'Registrar igual',
+    logAnyway: 'Añadir igual',
     futureTitle: 'Ese momento aún no ha llegado',
     bookInstead: 'Crear reserva',
     openingTitle: 'Es anterior a la compra de la tarjeta',

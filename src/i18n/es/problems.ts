@@ -29,7 +29,7 @@ export default {
       'La fecha de compra no puede ser posterior al primer movimiento de la tarjeta, del {{day}}.',
     pastLatestDay:
       'Eso pasaría del {{day}}, la última fecha que admite Stampwell.',
-    futureVisit: 'No se puede registrar una visita futura.',
+    futureVisit: 'No se puede añadir una visita futura.',
     termsOverlap: 'Se superpone con el periodo del {{from}} al {{to}}.',
     pausesOverlap: 'Se superpone con la pausa del {{from}} al {{to}}.',
     pauseAfterEnd:

@@ -6,7 +6,7 @@ export default {
     spans: { month: 'Mes', year: 'Año', all: 'Todo' },
     previous: 'Anterior',
     next: 'Siguiente',
-    empty: 'Registra visitas para ver estadísticas',
+    empty: 'Añade visitas para ver estadísticas',
     emptyHint:
       'Aquí verás tus gastos, tus visitas y las tarjetas que no estás usando.',
     totalPaid: 'Total pagado',
