@@ -5,8 +5,12 @@ import 'moment/locale/hi';
 import 'moment/locale/zh-cn';
 import type { Language } from '../types/settings';
 
-// Money and counts have Latin digits in Hindi, so dates do too.
-moment.updateLocale('hi', { postformat: (text: string) => text });
+moment.updateLocale('hi', {
+  // Money and counts have Latin digits in Hindi, so dates do too.
+  postformat: (text: string) => text,
+  // moment misspells Thursday.
+  weekdaysShort: 'रवि सोम मंगल बुध गुरु शुक्र शनि'.split(' '),
+});
 moment.locale('en');
 
 export const MOMENT_LOCALES: Record<Language, string> = {

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../config/layout';
 import { usePalette } from '../../hooks/surroundings';
 import type { DialogSpec } from '../../hooks/useDialogs';
+import { useIsConcealed } from '../../hooks/useIsConcealed';
 import Button from '../Button';
 import { layout } from '../Row';
 import Surface from '../Surface';
@@ -22,6 +23,8 @@ interface Props {
 
 const DialogCard = ({ spec, onAnswer }: Props) => {
   const { t } = useTranslation();
+  // The task switcher's blur does not reach a modal.
+  const isConcealed = useIsConcealed();
   const { top, bottom } = useSafeAreaInsets();
   const {
     title,
@@ -52,7 +55,7 @@ const DialogCard = ({ spec, onAnswer }: Props) => {
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
-        <Surface panel style={styles.card}>
+        <Surface panel style={[styles.card, isConcealed && styles.concealed]}>
           {scrollsItself ? (
             content
           ) : (
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     padding: SPACE.page,
   },
+  concealed: { opacity: 0 },
   buttons: { gap: SPACE.tight, marginTop: SPACE.hair },
   sideBySide: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
 });

@@ -40,7 +40,7 @@ export default {
   warnings: {
     overdraft: 'This takes the balance below zero, to {{amount}}.',
     closed: 'This card was closed on {{day}}.',
-    ended: 'This card expired after {{day}}.',
+    ended: 'This card has expired. Its last day was {{day}}.',
     paused: 'This card is paused until {{day}}.',
     notStarted: 'This card does not start until {{day}}.',
     bookedAfterEnd: 'This goes past the card’s last day, {{day}}.',

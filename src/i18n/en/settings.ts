@@ -32,7 +32,7 @@ export default {
     deleteAllHint: 'Start afresh on this phone',
     deleteAllTitle: 'Delete all data?',
     deleteAllWarning:
-      'Every card, visit, photo, booking and setting on this phone will be deleted. This cannot be undone. Any backup in your cloud is left alone.',
+      'Every card, visit, photo, booking and setting in Stampwell will be deleted. This cannot be undone. Any backup in your cloud is left alone.',
   },
   about: {
     onPhone: {
