@@ -46,7 +46,11 @@ const RootStack = () => {
       <Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
         <Screen name="Tabs" component={HomeTabs} />
         <Group screenLayout={whileInView}>
-          <Screen name="CardDetail" getComponent={() => CardDetailScreen} />
+          <Screen
+            name="CardDetail"
+            getId={({ params }) => params.cardId}
+            getComponent={() => CardDetailScreen}
+          />
           <Screen name="CardForm" getComponent={() => CardFormScreen} />
           <Screen name="TopUpForm" getComponent={() => TopUpFormScreen} />
           <Screen name="VisitForm" getComponent={() => VisitFormScreen} />

@@ -5,12 +5,12 @@ import type { View } from 'react-native';
 import { useToday } from '../../hooks/store';
 import { useProvided, useSurroundings } from '../../hooks/surroundings';
 import { useAttempt } from '../../hooks/useAttempt';
+import { Reveal } from '../../hooks/useFormScroll';
 import RoundButton from '../RoundButton';
 import Row from '../Row';
 import Tile from '../Tile';
 import { useWheelDialog } from '../wheelDialog';
 import Field, { type FieldProps } from './Field';
-import { Reveal } from './FormPage';
 
 const DateField = ({
   name,

@@ -1,18 +1,14 @@
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PAGE_WIDTH, SPACE } from '../../config/layout';
 import { usePalette } from '../../hooks/surroundings';
+import { Reveal, useFormScroll } from '../../hooks/useFormScroll';
 import { useSaveForm, type Saving } from '../../hooks/useSaveForm';
 import Button from '../Button';
 import Notice from '../Notice';
 import Page, { PAGE_SCROLL } from '../Page';
-
-/** Scrolls a field into view. */
-export const Reveal = createContext<((field: View | null) => void) | null>(
-  null,
-);
 
 interface Props<Values extends FieldValues, Saved> extends Saving<
   Values,
@@ -34,14 +30,7 @@ const FormPage = <Values extends FieldValues, Saved>({
   const { t } = useTranslation();
   const { border } = usePalette();
   const { submit, leaveAfter, problem } = useSaveForm(saving);
-  const scroller = useRef<ScrollView>(null);
-  const fields = useRef<View>(null);
-  const reveal = useCallback((field: View | null) => {
-    if (!fields.current) return;
-    field?.measureLayout(fields.current, (_, y) =>
-      scroller.current?.scrollTo({ y }),
-    );
-  }, []);
+  const { scrollView, content, reveal } = useFormScroll();
 
   return (
     <Page
@@ -55,8 +44,8 @@ const FormPage = <Values extends FieldValues, Saved>({
         }
       }
     >
-      <ScrollView ref={scroller} {...PAGE_SCROLL}>
-        <View ref={fields} collapsable={false} style={styles.fields}>
+      <ScrollView {...PAGE_SCROLL} {...scrollView}>
+        <View ref={content} collapsable={false} style={styles.fields}>
           <FormProvider {...saving.form}>
             <Reveal value={reveal}>{children}</Reveal>
           </FormProvider>
