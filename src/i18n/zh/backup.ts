@@ -45,7 +45,7 @@ export default {
       backup: '备份（{{when}}）',
       phone: '本机现有',
       missing_other: '备份时已有 {{count, number}} 张照片缺失。',
-      warning: '恢复会替换本机的所有数据。此操作无法撤销。',
+      warning: '恢复会替换 Stampwell 在本机的所有数据。此操作无法撤销。',
     },
     counts: {
       cards_other: '{{count, number}} 张卡',

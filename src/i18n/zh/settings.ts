@@ -33,7 +33,7 @@ export default {
     deleteAllHint: '在本机重新开始',
     deleteAllTitle: '删除所有数据？',
     deleteAllWarning:
-      '本机所有的卡、到店记录、照片、预约和设置都将被删除。此操作无法撤销。云端的备份不受影响。',
+      'Stampwell 中所有的卡、到店记录、照片、预约和设置都将被删除。此操作无法撤销。云端的备份不受影响。',
   },
   about: {
     onPhone: {
