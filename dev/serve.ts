@@ -31,7 +31,7 @@ const expo = async (...args: string[]) => {
 
 const preview = async () => {
   const folder = `dist/preview-${port}`;
-  await expo('export', '--platform', 'web', '--output-dir', folder);
+  await expo('export', '-p', 'web', '--source-maps', '--output-dir', folder);
   const serve = sirv(folder, {
     etag: true,
     // All but the page itself have a hash in their name.
