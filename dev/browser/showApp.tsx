@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import App from '../../App';
 import { i18n } from '../../src/i18n';
 import type { OpenSqlite } from '../../src/services/sqlite';
@@ -22,6 +23,8 @@ export const showApp = async (openSqlite: OpenSqlite) => {
     // Whoever made these bookings would have been asked by now.
     device.notifier.state.set({ asked: true });
   }
+  // As on a phone, a hidden screen is taken out of the page.
+  enableScreens();
   registerRootComponent(() => <App services={device.services} />);
 
   const showPanel = async () => (await import('../panel')).showPanel(device);
