@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { t } from '.';
+import { t, translatorFor } from '.';
 import { currencyOf } from '../config/currencies';
 import type { Minor } from '../types/records';
 import type { Language } from '../types/settings';
@@ -7,6 +7,8 @@ import type { Day, DayRange, TimeOfDay } from '../types/time';
 import { scaledText, type DecimalMark } from '../utils/numbers';
 import { writeDate } from './dates';
 import type en from './en';
+
+type PatternName = keyof typeof en.patterns;
 
 const withTrueMinus = (text: string) => text.replace('-', '−');
 
@@ -31,8 +33,12 @@ export const createFormat = (
     ? ','
     : '.';
 
-  const date = (iso: string, pattern: keyof typeof en.patterns) =>
-    writeDate(iso, t(`patterns.${pattern}`), language);
+  // Looking a pattern up costs more than writing a date in it.
+  const patternOf = weakMapMemoize((name: PatternName) =>
+    translatorFor(language)(`patterns.${name}`),
+  );
+  const date = (iso: string, pattern: PatternName) =>
+    writeDate(iso, patternOf(pattern), language);
   const isThisYear = (day: Day) => day.startsWith(thisYear);
   const time = (clock: TimeOfDay) =>
     date(`2000-01-01T${clock}:00Z`, uses24HourClock ? 'time24' : 'time12');
