@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { PACE_DAYS } from '../config/thresholds';
 import type { Minor, Units } from '../types/records';
 import type { Day } from '../types/time';
@@ -55,14 +56,25 @@ export const weeklyToUseAll = (
   { daysLeft }: Forecast,
 ): Minor => share(balanceOf(card), 7, Math.max(daysLeft, 7));
 
+// A change replaces only its own card, so the others are not worked out again.
+const worthIfActive = weakMapMemoize((card: CardTotals, today: Day) =>
+  isActive(card, today)
+    ? {
+        currency: card.currency,
+        left: prepaidLeft(card, today),
+        atRisk: forecastOf(card, today)?.atRisk ?? 0,
+      }
+    : [],
+);
+
 /** Money left and at risk on the active cards, for each currency. */
 export const worthSummary = (cards: CardTotals[], today: Day) => {
-  const active = cards.filter(card => isActive(card, today));
+  const active = cards.flatMap(card => worthIfActive(card, today));
   const totals = [...groupBy(active, card => card.currency)].map(
     ([currency, group]) => ({
       currency,
-      left: sumOf(group, card => prepaidLeft(card, today)),
-      atRisk: sumOf(group, card => forecastOf(card, today)?.atRisk ?? 0),
+      left: sumOf(group, card => card.left),
+      atRisk: sumOf(group, card => card.atRisk),
     }),
   );
   return sortBy(totals, total => total.currency);
