@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { deleteAllData } from '../../src/store/allData';
+import { backUpNow } from '../../src/store/backup';
 import { setAppLock } from '../../src/store/lock';
 import { setPreferences } from '../../src/store/preferences';
 import { startApp, type App } from '../support/app';
@@ -64,6 +65,22 @@ test('every row, file, notification and setting goes, and the app works on', asy
   await logVisit(app, id, { photos: await choosePhotos(app) });
   await app.restart();
   expect(shown(app, id).balance).toBe(9);
+});
+
+test('it signs out of the cloud, and leaves the backup there', async () => {
+  const app = await startApp();
+  const { cloud } = app.device.services;
+  await addCard(app);
+  await app.run(backUpNow(async () => true));
+  await app.run(deleteAllData());
+  expect(await cloud.canDisconnect()).toBe(false);
+  await cloud.connect({ mayAsk: true });
+  expect(await cloud.list()).toHaveLength(1);
+
+  await addCard(app);
+  app.device.faults.fail('cloud.disconnect');
+  await app.run(deleteAllData());
+  expect(app.state().cards).toEqual({});
 });
 
 test('killed at any point, the next start has all of the data or none', async () => {

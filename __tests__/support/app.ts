@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { loadSample } from '../../dev/node/sample';
 import type { Sample } from '../../dev/sample';
 import type { Table } from '../../src/database/tables';
@@ -14,11 +13,7 @@ import { newDevice, type Device } from './device';
 export const startApp = async (device: Device = newDevice()) => {
   let store = createStore(device.services);
 
-  /** Waits for the work that an action put off, such as planning reminders. */
-  const settle = async () => {
-    do await nextTurn();
-    while (device.faults.isBusy());
-  };
+  const { settle } = device;
   const launch = async () => {
     await store.dispatch(start());
     await settle();

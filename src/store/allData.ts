@@ -39,9 +39,10 @@ export const replaceAllData =
     await dispatch(syncReminders({ mayAsk: true }));
   };
 
+/** Makes the install new again. The cloud's backups stay where they are. */
 export const deleteAllData =
   (): Thunk =>
-  async (dispatch, _, { scratch }) => {
+  async (dispatch, _, { cloud, scratch }) => {
     await dispatch(
       replaceAllData(
         async () => {},
@@ -49,4 +50,8 @@ export const deleteAllData =
       ),
     );
     await quietly(scratch.empty());
+    const signOut = async () => {
+      if (await cloud.canDisconnect()) await cloud.disconnect();
+    };
+    await quietly(signOut());
   };
