@@ -12,6 +12,7 @@ const startWithHistory = async () => {
     ...SINCE_JANUARY,
     bonusVisits: '1',
     memberNumber: '0042',
+    expiresAt: '2027-06-30',
   });
   await visitOn(app, cardId, ['2027-02-01', '2027-01-01'], { notes: 'Rushed' });
   await topUp(app, cardId, {
@@ -55,6 +56,7 @@ test('the statement has a running balance, and none of a visit’s notes', async
     'Statement: Manicure at Juniper Nail Bar',
     'Member number 0042',
     'As of 2 Mar 2027',
+    'Good through 30 Jun 2027',
     '',
     '1 Jan 2027 · Opening purchase · Paid $300.00 · Bonus 1 visit · +11 visits · Balance 11 visits',
     '1 Jan 2027 · Visit · 9:00 AM · −1 visit · Balance 10 visits',

@@ -108,7 +108,7 @@ export const statementOf = (
     t('statement.title', namesOf(card)),
     card.memberNumber && t('statement.member', { number: card.memberNumber }),
     t('statement.asOf', { day: format.fullDay(today) }),
-    endText(card, today, format),
+    endText(card, today, { ...format, day: format.fullDay }),
   ];
   const total = hasBalance(card)
     ? unitsLeftText(card, history.at(-1)?.balance ?? 0, format)
