@@ -39,6 +39,8 @@ const prepare = async (sql: Sql) => {
   const version = header?.user_version ?? 0;
   if (version > SCHEMA_VERSION) throw new NewerDatabase(`Version ${version}`);
   await sql.exec('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  // A ceiling, in KiB. With the default, a big import or restore rereads its indexes from disk.
+  await sql.exec('PRAGMA cache_size = -65536');
   if (version === SCHEMA_VERSION) return;
   const steps = [
     ...MIGRATIONS.slice(version),
