@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PAGE_WIDTH, SPACE } from '../../config/layout';
-import { usePalette } from '../../hooks/surroundings';
+import { SPACE } from '../../config/layout';
 import { Reveal, useFormScroll } from '../../hooks/useFormScroll';
 import { useSaveForm, type Saving } from '../../hooks/useSaveForm';
 import Button from '../Button';
 import Notice from '../Notice';
 import Page, { PAGE_SCROLL } from '../Page';
+import PageFoot from '../PageFoot';
 
 interface Props<Values extends FieldValues, Saved> extends Saving<
   Values,
@@ -28,7 +28,6 @@ const FormPage = <Values extends FieldValues, Saved>({
   ...saving
 }: Props<Values, Saved>) => {
   const { t } = useTranslation();
-  const { border } = usePalette();
   const { submit, leaveAfter, problem } = useSaveForm(saving);
   const { scrollView, content, reveal } = useFormScroll();
 
@@ -51,25 +50,16 @@ const FormPage = <Values extends FieldValues, Saved>({
           </FormProvider>
         </View>
       </ScrollView>
-      <View style={[styles.foot, { borderColor: border }]}>
+      <PageFoot>
         {problem && <Notice tone="bad" message={problem} />}
         <Button label={t('common.save')} onPress={submit} />
-      </View>
+      </PageFoot>
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
   fields: { gap: SPACE.card },
-  foot: {
-    width: '100%',
-    maxWidth: PAGE_WIDTH,
-    alignSelf: 'center',
-    gap: SPACE.tight,
-    paddingHorizontal: SPACE.page,
-    paddingVertical: SPACE.gap,
-    borderTopWidth: 1,
-  },
 });
 
 export default FormPage;

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { PAGE_WIDTH, SPACE } from '../../config/layout';
 import { useAppDispatch } from '../../hooks/store';
-import { usePalette } from '../../hooks/surroundings';
 import { showToast } from '../../hooks/toasts';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { OpenSheet } from '../../hooks/useSheetPreview';
 import { useStack } from '../../hooks/useStack';
 import { importCards } from '../../store/sheets';
 import Button from '../Button';
+import PageFoot from '../PageFoot';
 
 const ImportBar = ({ sheet: { preview, isStale } }: { sheet: OpenSheet }) => {
   const { t } = useTranslation();
@@ -34,25 +32,14 @@ const ImportBar = ({ sheet: { preview, isStale } }: { sheet: OpenSheet }) => {
     ? t('sheets.confirmCards', { count })
     : t('sheets.confirm');
   return (
-    <View style={[styles.bar, { borderColor: usePalette().border }]}>
+    <PageFoot>
       <Button
         label={started ? t('sheets.importing') : label}
         disabled={started || isStale || count === 0 || preview.noRoom !== null}
         onPress={() => attempt(save)}
       />
-    </View>
+    </PageFoot>
   );
 };
-
-const styles = StyleSheet.create({
-  bar: {
-    width: '100%',
-    maxWidth: PAGE_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SPACE.page,
-    paddingVertical: SPACE.gap,
-    borderTopWidth: 1,
-  },
-});
 
 export default ImportBar;
