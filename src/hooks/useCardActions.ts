@@ -41,7 +41,9 @@ export const useCardActions = (card: CardTotals) => {
     const cancelBookings = await askAboutBookings();
     if (cancelBookings === undefined) return;
     await dispatch(archiveCard(cardId, { cancelBookings }));
-    showToast(t('detail.archived'));
+    const undo = () => dispatch(unarchiveCard(cardId));
+    // Undo would not bring cancelled bookings back.
+    showToast(t('detail.archived'), cancelBookings ? {} : { undo });
   };
   const unarchive = async () => {
     const question = {

@@ -38,24 +38,23 @@ const draftFor = (state: State, { editId, buyAgainId }: Routes['CardForm']) => {
 const CardFormScreen = ({ route, navigation }: ScreenProps<'CardForm'>) => {
   const { t } = useTranslation();
   const { dispatch, getState } = useAppStore();
-  const before = useAppSelector(
-    state => state.cards[route.params.editId ?? ''],
-  );
+  const { editId } = route.params;
+  const before = useAppSelector(state => state.cards[editId ?? '']);
   const [defaultValues] = useState(() => draftFor(getState(), route.params));
   const form = useForm({ defaultValues });
   // Correcting a saved card's price must not change its balance.
-  useMirror(form, 'paidAmount', 'faceValue', !before);
+  useMirror(form, 'paidAmount', 'faceValue', !editId);
 
   return (
     <FormPage
-      title={t(before ? 'cardForm.edit' : 'cardForm.new')}
+      title={t(editId ? 'cardForm.edit' : 'cardForm.new')}
       form={form}
       save={(typed, agreed) =>
-        dispatch(saveCard(typed, { ...agreed, cardId: before?.id }))
+        dispatch(saveCard(typed, { ...agreed, cardId: editId }))
       }
       savedMessage={() => t('cardForm.saved')}
       leave={cardId =>
-        before
+        editId
           ? navigation.goBack()
           : navigation.replace('CardDetail', { cardId })
       }
