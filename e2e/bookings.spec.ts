@@ -119,6 +119,22 @@ test.describe('a booking for tomorrow at 10:00', () => {
     await expectPending(app).toHaveLength(1);
   });
 
+  test('is cancelled from its form, and comes back when it is moved', async ({
+    app,
+  }) => {
+    await app.row('Juniper').click();
+    await expect(app.heading('Edit booking')).toBeVisible();
+    await app.tap('Cancel booking');
+    await app.goTo('Past');
+    await app.row('Juniper').click();
+    await app.fill({ Date: '2027-03-09' });
+    await expect(app.text('Cancelled', true)).toBeVisible();
+    await app.save();
+    await app.goTo('Upcoming');
+    await expect(app.row('Juniper')).toContainText('Tue 9 Mar');
+    await expectPending(app).toEqual(['2027-03-09 09:00 Manicure at Juniper']);
+  });
+
   test('is completed by a Check in on its day', async ({ app }) => {
     await comeBackAt(app, '2027-03-03T09:50-05:00');
     await app.goTo('Cards');

@@ -38,7 +38,8 @@ test('each period and each currency has its own figures', async ({ app }) => {
   await expect(app.text('February 2027')).toBeVisible();
   await expect(app.labelled('Visits by category')).toContainText('Nails1');
   await app.tap('Previous');
-  await expect(app.text('No payments or visits in this period.')).toBeVisible();
+  await expect(app.labelled('Visits')).toHaveText('Visits0');
+  await expect(paid).toHaveText('Total paid$0.00');
   await app.tap('Next');
   await expect(app.labelled('Visits')).toHaveText('Visits1');
 

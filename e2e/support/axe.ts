@@ -7,6 +7,8 @@ const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Waits for `shown`, then checks the page, or the part of it that `part` selects. */
 export const audit = async (shown: Locator, part = 'html') => {
   await expect(shown).toBeVisible();
+  // A toast that is still fading in would be short of contrast.
+  await shown.page().clock.runFor(1000);
   const { violations } = await new AxeBuilder({ page: shown.page() })
     // There are no frames, so it need not open a second page to gather results.
     .setLegacyMode()

@@ -1,6 +1,6 @@
 import type { App } from './app';
 import { audit, auditDialog } from './axe';
-import { chooseFiles } from './files';
+import { chooseFiles, receipts } from './files';
 import { setParameter } from './phone';
 import { switchAwayAndBack } from './steps';
 
@@ -32,13 +32,13 @@ const bookingsAndStats = async (app: App) => {
   await app.open('sample=demo&notifications=denied');
   await app.goTo('Bookings');
   await audit(app.row('Fern & Feather'));
-  await app.tap('I missed it');
+  await app.tap('I missed it, Ironbark Fitness');
   await app.row('Fern & Feather').click();
   await audit(app.heading('Edit booking'));
   await app.tap('Delete');
   await auditDialog(app, 'Delete this booking?');
   await app.save({ Date: '2027-03-02' });
-  await app.tap('I missed it');
+  await app.tap('I missed it, Fern & Feather');
   await auditDialog(app, 'Did the store charge you?');
 
   await app.tap('New booking');
@@ -79,7 +79,9 @@ const backupAndImport = async (app: App) => {
   await auditDialog(app, 'Delete all data?', 'Delete');
   await app.row('Back up now No backup yet').waitFor();
 
-  await chooseFiles(app, 'Import spreadsheet', 'docs/sample-cards.csv');
+  await chooseFiles(app, 'Import spreadsheet', receipts(1));
+  await audit(app.heading('This file cannot be imported'));
+  await chooseFiles(app, 'Choose another file', 'docs/sample-cards.csv');
   await audit(app.button('Import 3 cards'));
   await app.tap('Import 3 cards');
   await app.goTo('Settings');
