@@ -62,6 +62,19 @@ test('500.00 for 500.00 + 100.00, with 120.00 used by 2 March', async () => {
   expect(sentence(app, id)).toContain('Use $28.00 a week');
 });
 
+test.each([
+  ['2027-03-31', 'Go every 2 days'],
+  ['2027-03-12', 'Go every day'],
+  ['2027-03-10', 'Even a visit a day would not use them all'],
+])(
+  'with 10 visits to use by %s, the advice is "%s"',
+  async (expiresAt, advice) => {
+    const app = await startApp();
+    const id = await addCard(app, { ...HALF_YEAR, expiresAt });
+    expect(sentence(app, id)).toContain(advice);
+  },
+);
+
 test('the summary adds up the active cards of each currency', async () => {
   const app = await startApp();
   await addCountExample(app);

@@ -1,5 +1,11 @@
 import { checkIn } from '../../src/store/visits';
-import { addPeriodCard, addValueCard, pause, visitOn } from '../store/actions';
+import {
+  addPeriodCard,
+  addValueCard,
+  close,
+  pause,
+  visitOn,
+} from '../store/actions';
 import { shown } from '../store/readings';
 import { startApp } from '../support/app';
 import { addCard, logVisit, topUp } from '../support/builders';
@@ -43,6 +49,16 @@ test('104 visits in a 365-day term are 2.0 a week, however long ago it ended', a
     await app.comeBack(time);
     expect(shown(app, id).usage).toBe('2.0 a week');
   }
+});
+
+test('the weeks stop when a card is closed', async () => {
+  const app = await startApp();
+  const id = await addPeriodCard(app, '2027-02-17', '2027-12-31', {
+    alreadyUsed: '6',
+  });
+  await close(app, id);
+  await app.comeBack('2027-09-01T12:00Z');
+  expect(shown(app, id).usage).toBe('3.0 a week');
 });
 
 test('less than a week counts as one', async () => {

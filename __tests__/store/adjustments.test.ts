@@ -77,6 +77,15 @@ describe('a charged no-show', () => {
     expect((await stats(app)).visits).toBe(3);
   });
 
+  test('is dated the day of its booking, however late it is entered', async () => {
+    const { app, cardId, bookingId } = await startCharged();
+    await app.comeBack('2027-04-10T12:00Z');
+    await adjust(app, { reason: 'noShow', cardId, bookingId }, '1');
+    expect(await app.rows('adjustments')).toMatchObject([
+      { day: '2027-03-02' },
+    ]);
+  });
+
   test('is charged once, and can be taken back', async () => {
     const { app, cardId, bookingId } = await startCharged();
     await adjust(app, { reason: 'noShow', cardId, bookingId }, '1');

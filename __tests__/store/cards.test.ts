@@ -1,9 +1,9 @@
 import { buyAgainForm } from '../../src/rules/forms/cardDrafts';
 import { archiveCard, saveCard } from '../../src/store/cards';
 import { deleteVisit } from '../../src/store/visits';
-import { startApp } from '../support/app';
-import { addCard, book, logVisit } from '../support/builders';
-import { editCard, SINCE_JANUARY, visitOn } from './actions';
+import { startApp, type App } from '../support/app';
+import { addCard, book, logVisit, topUp } from '../support/builders';
+import { adjust, editCard, pause, SINCE_JANUARY, visitOn } from './actions';
 import {
   fieldErrors,
   notifications,
@@ -64,6 +64,31 @@ test('kind and currency change only while the opening purchase is the only entry
   await editCard(app, id, { kind: 'value', currency: 'JPY' });
   expect(shown(app, id).remaining).toBe('¥300 left');
 });
+
+test.each<[string, (app: App, cardId: string) => Promise<unknown>]>([
+  [
+    'a top-up',
+    (app, id) => topUp(app, id, { paidAmount: '30', addedUnits: '1' }),
+  ],
+  [
+    'an adjustment',
+    (app, cardId) => adjust(app, { reason: 'matched', cardId }, '9'),
+  ],
+  ['a pause', (app, id) => pause(app, id, '2027-03-02', '2027-03-09')],
+])(
+  '%s also fixes the kind, and holds back the opening date',
+  async (_, enter) => {
+    const app = await startApp();
+    const id = await addCard(app);
+    await enter(app, id);
+    expect(
+      await fieldErrors(editCard(app, id, { kind: 'value' })),
+    ).toHaveProperty('kind');
+    expect(
+      await fieldErrors(editCard(app, id, { openedAt: '2027-03-03' })),
+    ).toHaveProperty('openedAt');
+  },
+);
 
 test('the opening date moves up to the first visit, and not past it', async () => {
   const app = await startApp();
