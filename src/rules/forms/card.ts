@@ -1,10 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { CURRENCIES } from '../../config/currencies';
-import { t } from '../../i18n';
+import { t, translatorFor } from '../../i18n';
 import type { Format } from '../../i18n/format';
 import type { CardForm } from '../../types/forms';
 import { CATEGORIES, type CardKind } from '../../types/records';
+import type { Language } from '../../types/settings';
 import type { Day } from '../../types/time';
 import type { CardTotals } from '../../types/views';
 import { refusalAt } from '../../utils/refusal';
@@ -51,10 +52,17 @@ const schemaFor = weakMapMemoize(
   },
 );
 
+const categoriesByName = weakMapMemoize((language: Language) => {
+  const translate = translatorFor(language);
+  return new Map(
+    CATEGORIES.map(each => [matchKey(translate(`categories.${each}`)), each]),
+  );
+});
+
 /** A custom name that is a built-in category's means that category. */
-const categoryNamed = (customCategory: string): Categorised => {
-  const builtIn = CATEGORIES.find(
-    each => matchKey(t(`categories.${each}`)) === matchKey(customCategory),
+const categoryNamed = (customCategory: string, format: Format): Categorised => {
+  const builtIn = categoriesByName(format.language).get(
+    matchKey(customCategory),
   );
   return builtIn
     ? { category: builtIn, customCategory: null }
@@ -79,7 +87,7 @@ export const readCardForm = (form: CardForm, format: Format) => {
       storeName: typed.storeName,
       serviceName: typed.serviceName,
       ...(customCategory
-        ? categoryNamed(customCategory)
+        ? categoryNamed(customCategory, format)
         : { category, customCategory }),
       kind,
       currency,
