@@ -107,7 +107,8 @@ test('archiving asks about future bookings, and can be undone', async ({
 
   await app.tap('Archive');
   await app.answer('Keep bookings');
-  await app.tap('Unarchive');
+  await expect(app.button('Unarchive')).toBeVisible();
+  await app.tap('Undo');
   await expect(app.row('Next booking')).toBeVisible();
   await expectPending(app).toHaveLength(1);
 
