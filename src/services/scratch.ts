@@ -17,5 +17,3 @@ export const createScratch = (files: Files) => {
     },
   };
 };
-
-export type Scratch = ReturnType<typeof createScratch>;

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CATEGORY_EMBLEMS } from '../../config/icons';
 import { useFormat } from '../../hooks/surroundings';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useBookingActions } from '../../hooks/useBookingActions';
@@ -12,7 +11,7 @@ import type { BookingView } from '../../types/views';
 import { localTime } from '../../utils/days';
 import { joinParts } from '../../utils/text';
 import Button from '../Button';
-import ItemRow from '../ItemRow';
+import CardItem from '../CardItem';
 import Row from '../Row';
 import Text from '../Text';
 import BookingBadges from './BookingBadges';
@@ -38,9 +37,8 @@ const BookingRow = ({ booking, now }: { booking: BookingView; now: Now }) => {
   };
 
   const row = (
-    <ItemRow
-      emblem={CATEGORY_EMBLEMS[card.category]}
-      title={card.storeName}
+    <CardItem
+      card={card}
       line={joinParts(card.serviceName, booking.specialist)}
       onPress={() => attempt(() => openBooking(booking.id))}
       details={
@@ -92,7 +90,7 @@ const BookingRow = ({ booking, now }: { booking: BookingView; now: Now }) => {
           </Row>
         </>
       )}
-    </ItemRow>
+    </CardItem>
   );
   return isScheduled ? (
     <SwipeActions onComplete={complete} onCancel={() => attempt(cancel)}>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { CATEGORY_EMBLEMS } from '../../config/icons';
 import { useAppDispatch } from '../../hooks/store';
 import { useFormat } from '../../hooks/surroundings';
 import { showToast } from '../../hooks/toasts';
@@ -11,7 +10,7 @@ import { dismissSuggestion } from '../../store/bookings';
 import type { Day } from '../../types/time';
 import Badge from '../Badge';
 import Button from '../Button';
-import ItemRow from '../ItemRow';
+import CardItem from '../CardItem';
 import Row from '../Row';
 import Text from '../Text';
 import NotificationsOff from './NotificationsOff';
@@ -39,10 +38,8 @@ const SuggestionRow = ({
   };
   const button = { small: true, grow: true, about: card.storeName };
   return (
-    <ItemRow
-      emblem={CATEGORY_EMBLEMS[card.category]}
-      title={card.storeName}
-      line={card.serviceName}
+    <CardItem
+      card={card}
       onPress={() => stack.navigate('CardDetail', { cardId: card.id })}
       details={
         <>
@@ -75,7 +72,7 @@ const SuggestionRow = ({
           onPress={() => attempt(dismiss)}
         />
       </Row>
-    </ItemRow>
+    </CardItem>
   );
 };
 

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORY_EMBLEMS } from '../../config/icons';
 import { useToday } from '../../hooks/store';
 import { useFormat } from '../../hooks/surroundings';
 import { useCard } from '../../hooks/useCard';
@@ -12,7 +11,7 @@ import { isOwing, isUsable } from '../../rules/status';
 import { shareGone } from '../../rules/usage';
 import type { CardTotals } from '../../types/views';
 import Button from '../Button';
-import ItemRow from '../ItemRow';
+import CardItem from '../CardItem';
 import ProgressBar from '../ProgressBar';
 import Row from '../Row';
 import CardBadges from './CardBadges';
@@ -37,10 +36,8 @@ const CardRow = ({ cardId }: { cardId: string }) => {
   const format = useFormat();
   const stack = useStack();
   return (
-    <ItemRow
-      emblem={CATEGORY_EMBLEMS[card.category]}
-      title={card.storeName}
-      line={card.serviceName}
+    <CardItem
+      card={card}
       amount={remainingText(card, today, format)}
       amountColour={isOwing(card) ? 'bad' : 'strong'}
       onPress={() => stack.navigate('CardDetail', { cardId })}
@@ -54,7 +51,7 @@ const CardRow = ({ cardId }: { cardId: string }) => {
           <CheckIn card={card} />
         </Row>
       )}
-    </ItemRow>
+    </CardItem>
   );
 };
 

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CATEGORY_EMBLEMS } from '../../config/icons';
 import { useFormat, useNow } from '../../hooks/surroundings';
 import { remainingText } from '../../rules/cardWording';
 import { categoryName } from '../../rules/categories';
@@ -10,7 +9,7 @@ import type { Preview } from '../../sheets/preview';
 import { joinParts } from '../../utils/text';
 import Badge from '../Badge';
 import CardBadges from '../cards/CardBadges';
-import ItemRow from '../ItemRow';
+import CardItem from '../CardItem';
 import Row from '../Row';
 import Text from '../Text';
 
@@ -28,10 +27,8 @@ const PreviewCard = ({ row, skipped }: Props) => {
     ? t('sheets.skipped')
     : row.sameAs && t('sheets.sameAs', { line: row.sameAs });
   return (
-    <ItemRow
-      emblem={CATEGORY_EMBLEMS[card.category]}
-      title={card.storeName}
-      line={card.serviceName}
+    <CardItem
+      card={card}
       amount={remainingText(card, now.today, format)}
       amountColour={isOwing(card) ? 'bad' : 'strong'}
       details={<CardBadges card={card} today={now.today} />}
@@ -51,7 +48,7 @@ const PreviewCard = ({ row, skipped }: Props) => {
           )}
         </Text>
       </Row>
-    </ItemRow>
+    </CardItem>
   );
 };
 

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CATEGORY_EMBLEMS } from '../../config/icons';
 import { useFormat } from '../../hooks/surroundings';
 import { useStack } from '../../hooks/useStack';
 import { remainingText } from '../../rules/cardWording';
@@ -8,7 +7,7 @@ import { idleDays } from '../../rules/status';
 import type { Day } from '../../types/time';
 import type { CardTotals } from '../../types/views';
 import Button from '../Button';
-import ItemRow from '../ItemRow';
+import CardItem from '../CardItem';
 import Row from '../Row';
 import Text from '../Text';
 
@@ -21,10 +20,8 @@ const UnusedRow = ({ card, today }: { card: CardTotals; today: Day }) => {
   const neverUsed =
     count > 0 ? t('stats.neverUsedFor', { count }) : t('stats.neverUsed');
   return (
-    <ItemRow
-      emblem={CATEGORY_EMBLEMS[card.category]}
-      title={card.storeName}
-      line={card.serviceName}
+    <CardItem
+      card={card}
       amount={remainingText(card, today, format)}
       onPress={() => stack.navigate('CardDetail', { cardId })}
     >
@@ -41,7 +38,7 @@ const UnusedRow = ({ card, today }: { card: CardTotals; today: Day }) => {
           onPress={() => stack.navigate('BookingForm', { cardId })}
         />
       </Row>
-    </ItemRow>
+    </CardItem>
   );
 };
 

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { CircularProgress } from 'react-native-circular-progress';
-import { CATEGORY_EMBLEMS } from '../../config/icons';
 import { useFormat, usePalette } from '../../hooks/surroundings';
 import { useStack } from '../../hooks/useStack';
 import { usageText } from '../../rules/cardWording';
@@ -8,7 +7,7 @@ import { isActive } from '../../rules/status';
 import { usageOf, type Usage } from '../../rules/usage';
 import type { Day } from '../../types/time';
 import type { CardTotals } from '../../types/views';
-import ItemRow from '../ItemRow';
+import CardItem from '../CardItem';
 
 /** A period card's ring is full at a visit a day. */
 const fillOf = (usage: Usage) =>
@@ -20,10 +19,8 @@ const UsageRow = ({ card, today }: { card: CardTotals; today: Day }) => {
   const { brand, faint, border } = usePalette();
   const usage = usageOf(card, today);
   return (
-    <ItemRow
-      emblem={CATEGORY_EMBLEMS[card.category]}
-      title={card.storeName}
-      line={card.serviceName}
+    <CardItem
+      card={card}
       amount={usageText(usage, format)}
       onPress={() => stack.navigate('CardDetail', { cardId: card.id })}
       around={icon => (
