@@ -67,7 +67,8 @@ const VisitFormScreen = ({ route }: ScreenProps<'VisitForm'>) => {
       <BalancePreview<VisitForm>
         card={card}
         balanceFor={({ usedUnits }) =>
-          card.closure ? null : previewVisit(usedUnits, card, visit, format)
+          // Saving also gives a no-show's charge back, which the form does not know.
+          booking?.charged ? null : previewVisit(usedUnits, card, visit, format)
         }
       />
       <RatingField />

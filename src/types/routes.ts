@@ -24,7 +24,7 @@ export type Routes = {
   VisitForm: {
     cardId: string;
     visit?: Visit & { photos: PhotoView[] };
-    booking?: Booking;
+    booking?: BookingView;
     /** Set by the photo viewer on its way back. */
     removedPhoto?: FormPhoto;
   };
