@@ -48,7 +48,7 @@ export default {
       missing_other:
         '{{count, number}} photos were missing when the backup was made.',
       warning:
-        'Restoring replaces all data on this phone. This cannot be undone.',
+        'Restoring replaces all Stampwell data on this phone. This cannot be undone.',
     },
     counts: {
       cards_one: '{{count}} card',

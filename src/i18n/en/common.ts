@@ -50,7 +50,7 @@ export default {
   },
   lock: {
     title: 'Stampwell is locked',
-    hint: 'Use your fingerprint, face or passcode to open it.',
+    hint: 'Use your fingerprint, face or passcode.',
     unlock: 'Unlock',
     prompt: 'Unlock Stampwell',
     needsPasscode:
