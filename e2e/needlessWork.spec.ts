@@ -3,13 +3,18 @@ import { watchCalls } from './support/calls';
 
 const BACKUP_AND_SHEETS =
   /\/src\/(backup|sheets)\/|\/(papaparse|react-zlib-js|zod)\//;
+const NEEDED_LATER =
+  /\/screens\/(\w+Form|CardDetail|Stats)|\/i18n\/(es|hi|zh)\//;
 const OTHER_TABS =
   /\/screens\/(Bookings|Stats|Settings)|\/components\/(bookings|stats|settings)\/|\/store\/(lists|stats)\./;
 
 const among = (calls: object, files: RegExp) =>
   Object.keys(calls).filter(file => files.test(file));
 
-test('start-up evaluates no backup or sheet code', async ({ app, page }) => {
+test('start-up evaluates no backup or sheet code, later screen or other language', async ({
+  app,
+  page,
+}) => {
   const callsDuring = await watchCalls(page);
   for (const parameters of ['', 'sample=demo']) {
     const calls = await callsDuring(async () => {
@@ -18,6 +23,7 @@ test('start-up evaluates no backup or sheet code', async ({ app, page }) => {
     });
     expect(calls['/src/screens/CardsScreen.tsx']).toBeGreaterThan(0);
     expect(among(calls, BACKUP_AND_SHEETS)).toEqual([]);
+    expect(among(calls, NEEDED_LATER)).toEqual([]);
   }
 
   const calls = await callsDuring(async () => {

@@ -3,9 +3,6 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type { Language } from '../types/settings';
 import en from './en';
-import es from './es';
-import hi from './hi';
-import zh from './zh';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,9 +13,9 @@ declare module 'i18next' {
 // Functions, so that only the language in use is evaluated.
 const TRANSLATIONS: Record<Language, () => object> = {
   en: () => en,
-  zh: () => zh,
-  es: () => es,
-  hi: () => hi,
+  zh: () => require('./zh').default,
+  es: () => require('./es').default,
+  hi: () => require('./hi').default,
 };
 
 export const i18n = createInstance();

@@ -7,10 +7,7 @@ import type { IconName } from '../config/icons';
 import { TYPE } from '../config/typography';
 import { usePalette } from '../hooks/surroundings';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
-import BookingsScreen from '../screens/BookingsScreen';
 import CardsScreen from '../screens/CardsScreen';
-import SettingsScreen from '../screens/SettingsScreen';
-import StatsScreen from '../screens/StatsScreen';
 import type { TabRoutes } from '../types/routes';
 import { whileInView } from './whileInView';
 
@@ -53,9 +50,18 @@ const HomeTabs = () => {
       })}
     >
       <Tab.Screen name="Cards" component={CardsScreen} />
-      <Tab.Screen name="Bookings" getComponent={() => BookingsScreen} />
-      <Tab.Screen name="Stats" getComponent={() => StatsScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Tab.Screen
+        name="Bookings"
+        getComponent={() => require('../screens/BookingsScreen').default}
+      />
+      <Tab.Screen
+        name="Stats"
+        getComponent={() => require('../screens/StatsScreen').default}
+      />
+      <Tab.Screen
+        name="Settings"
+        getComponent={() => require('../screens/SettingsScreen').default}
+      />
     </Tab.Navigator>
   );
 };

@@ -4,17 +4,6 @@ import { memo, useMemo } from 'react';
 import { layout } from '../components/Row';
 import { PALETTES } from '../config/palette';
 import { useSurroundings } from '../hooks/surroundings';
-import AboutScreen from '../screens/AboutScreen';
-import AdjustmentFormScreen from '../screens/AdjustmentFormScreen';
-import BookingFormScreen from '../screens/BookingFormScreen';
-import CardDetailScreen from '../screens/CardDetailScreen';
-import CardFormScreen from '../screens/CardFormScreen';
-import ImportScreen from '../screens/ImportScreen';
-import LanguageScreen from '../screens/LanguageScreen';
-import PauseFormScreen from '../screens/PauseFormScreen';
-import PhotoViewerScreen from '../screens/PhotoViewerScreen';
-import TopUpFormScreen from '../screens/TopUpFormScreen';
-import VisitFormScreen from '../screens/VisitFormScreen';
 import type { Routes } from '../types/routes';
 import HomeTabs from './HomeTabs';
 import { whileInView } from './whileInView';
@@ -49,21 +38,50 @@ const RootStack = () => {
           <Screen
             name="CardDetail"
             getId={({ params }) => params.cardId}
-            getComponent={() => CardDetailScreen}
+            getComponent={() => require('../screens/CardDetailScreen').default}
           />
-          <Screen name="CardForm" getComponent={() => CardFormScreen} />
-          <Screen name="TopUpForm" getComponent={() => TopUpFormScreen} />
-          <Screen name="VisitForm" getComponent={() => VisitFormScreen} />
-          <Screen name="BookingForm" getComponent={() => BookingFormScreen} />
+          <Screen
+            name="CardForm"
+            getComponent={() => require('../screens/CardFormScreen').default}
+          />
+          <Screen
+            name="TopUpForm"
+            getComponent={() => require('../screens/TopUpFormScreen').default}
+          />
+          <Screen
+            name="VisitForm"
+            getComponent={() => require('../screens/VisitFormScreen').default}
+          />
+          <Screen
+            name="BookingForm"
+            getComponent={() => require('../screens/BookingFormScreen').default}
+          />
           <Screen
             name="AdjustmentForm"
-            getComponent={() => AdjustmentFormScreen}
+            getComponent={() =>
+              require('../screens/AdjustmentFormScreen').default
+            }
           />
-          <Screen name="PauseForm" getComponent={() => PauseFormScreen} />
-          <Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
-          <Screen name="Import" getComponent={() => ImportScreen} />
-          <Screen name="Language" getComponent={() => LanguageScreen} />
-          <Screen name="About" getComponent={() => AboutScreen} />
+          <Screen
+            name="PauseForm"
+            getComponent={() => require('../screens/PauseFormScreen').default}
+          />
+          <Screen
+            name="PhotoViewer"
+            getComponent={() => require('../screens/PhotoViewerScreen').default}
+          />
+          <Screen
+            name="Import"
+            getComponent={() => require('../screens/ImportScreen').default}
+          />
+          <Screen
+            name="Language"
+            getComponent={() => require('../screens/LanguageScreen').default}
+          />
+          <Screen
+            name="About"
+            getComponent={() => require('../screens/AboutScreen').default}
+          />
         </Group>
       </Navigator>
     </NavigationContainer>
