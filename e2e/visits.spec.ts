@@ -95,3 +95,29 @@ test('a visit before the opening date offers to move that date', async ({
   await expect(app.row('Visit')).toContainText('Sat 20 Feb');
   await expect(app.row('Opening purchase')).toContainText('Sat 20 Feb');
 });
+
+test('among hundreds of cards, a form’s card is found by searching', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  await startWith(
+    app,
+    { ...NAILS, Store: 'Zinnia' },
+    'sample=large&photos=none',
+  );
+  await app.tap('Book');
+  const findCard = async (store: string) => {
+    await page.getByRole('button', { name: /^Card,/ }).click();
+    const dialog = page.getByRole('dialog');
+    await dialog.getByRole('textbox', { name: 'Search' }).fill(store);
+    await dialog.getByRole('radio', { name: store }).first().click();
+    await expect(page.getByRole('button', { name: /^Card,/ })).toContainText(
+      store,
+    );
+  };
+  await findCard('Dune');
+  await findCard('Zinnia');
+  await app.tap('Save');
+  await expect(app.row('Next booking')).toBeVisible();
+});

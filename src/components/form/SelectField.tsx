@@ -6,7 +6,6 @@ interface Props<Value> extends FieldProps {
   values: readonly Value[];
   labelOf(value: Value): string;
   disabled?: boolean;
-  onChosen?(value: Value): void;
 }
 
 const SelectField = <Value extends string>({
@@ -14,7 +13,6 @@ const SelectField = <Value extends string>({
   values,
   labelOf,
   disabled,
-  onChosen,
   ...words
 }: Props<Value>) => {
   const {
@@ -29,10 +27,7 @@ const SelectField = <Value extends string>({
         value={field.value}
         invalid={Boolean(error)}
         disabled={disabled}
-        onChange={value => {
-          field.onChange(value);
-          onChosen?.(value);
-        }}
+        onChange={field.onChange}
       />
     </Field>
   );
