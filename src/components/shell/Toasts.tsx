@@ -71,14 +71,17 @@ const Toasts = () => (
 
 const styles = StyleSheet.create({
   toast: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
     width: '90%',
     maxWidth: 400,
     paddingHorizontal: SPACE.card,
     borderRadius: RADIUS.row,
   },
   untouchable: { pointerEvents: 'none' },
-  words: { flex: 1, paddingVertical: 14 },
-  text: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 14 },
+  text: { flex: 1, minWidth: 0 },
   undo: { justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
 });
