@@ -11,7 +11,6 @@ const LOOKS = {
   soft: { fill: 'brandTint', ink: 'brand' },
   quiet: { fill: 'quietTint', ink: 'strong' },
   danger: { fill: 'bad', ink: 'onBrand' },
-  softDanger: { fill: 'badTint', ink: 'bad' },
 } as const;
 
 interface Props {

@@ -1,16 +1,27 @@
-import type { newCardRows } from '../rules/newCard';
-import type { Adjustment } from '../types/records';
+import type { Adjustment, Card, TopUp } from '../types/records';
 import type { Sql } from '../types/sql';
 import type { Day } from '../types/time';
 import { insertRows, LISTED, updateRow } from './tables';
 
-export const insertCard = async (
+export const insertCards = async (
   sql: Sql,
-  { card, opening, adjustments }: ReturnType<typeof newCardRows>,
+  cards: { card: Card; topUps: TopUp[]; adjustments: Adjustment[] }[],
 ) => {
-  await insertRows(sql, 'cards', [card]);
-  await insertRows(sql, 'topUps', [opening]);
-  await insertRows(sql, 'adjustments', adjustments);
+  await insertRows(
+    sql,
+    'cards',
+    cards.map(({ card }) => card),
+  );
+  await insertRows(
+    sql,
+    'topUps',
+    cards.flatMap(({ topUps }) => topUps),
+  );
+  await insertRows(
+    sql,
+    'adjustments',
+    cards.flatMap(({ adjustments }) => adjustments),
+  );
 };
 
 /** The date is final as typed: the pauses so far no longer move it. */

@@ -1,10 +1,6 @@
 import { useCallback, useRef } from 'react';
-import { t } from '../i18n';
-import { Refusal } from '../utils/refusal';
+import { messageOf } from '../utils/refusal';
 import { showToast } from './toasts';
-
-export const messageOf = (error: unknown) =>
-  error instanceof Refusal ? error.message : t('common.failed');
 
 /** Runs what a tap asks for and reports its failure. Taps are ignored while it runs. */
 export const useAttempt = () => {

@@ -1,4 +1,5 @@
-import { messageOf, useAttempt } from './useAttempt';
+import { messageOf } from '../utils/refusal';
+import { useAttempt } from './useAttempt';
 import { useDialogs } from './useDialogs';
 
 /** Reports a failure in a dialog: after long work, the user would easily miss a toast. */

@@ -1,8 +1,8 @@
 import { setPreferences } from '../store/preferences';
 import type { Preferences } from '../types/settings';
+import { messageOf } from '../utils/refusal';
 import { useAppDispatch, useAppSelector } from './store';
 import { showToast } from './toasts';
-import { messageOf } from './useAttempt';
 import { useDialogs, type DialogSpec } from './useDialogs';
 
 export const usePreferences = () => {

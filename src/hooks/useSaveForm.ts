@@ -7,9 +7,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { t } from '../i18n';
-import { Refusal } from '../utils/refusal';
+import { messageOf, Refusal } from '../utils/refusal';
 import { showToast } from './toasts';
-import { messageOf, useAttempt } from './useAttempt';
+import { useAttempt } from './useAttempt';
 import { useDialogs } from './useDialogs';
 import { useRemedies, type Agreed } from './useRemedies';
 import { useStack } from './useStack';

@@ -3,8 +3,8 @@ import type { Choices } from '../sheets/preview';
 import type { Column } from '../sheets/table';
 import { openSheet, previewSheet, type SheetPreview } from '../store/sheets';
 import { once } from '../utils/promises';
+import { messageOf } from '../utils/refusal';
 import { useAppDispatch } from './store';
-import { messageOf } from './useAttempt';
 
 interface Shown {
   columns: Column[];

@@ -4,7 +4,7 @@ import type { AdjustmentForm } from '../types/forms';
 import { earlier, later, localTime } from '../utils/days';
 import { newId } from '../utils/ids';
 import { answerBooking } from './bookings';
-import { archive } from './cards';
+import { archive, unarchive } from './cards';
 import { change } from './change';
 
 export type AdjustmentRequest =
@@ -49,13 +49,8 @@ export const saveAdjustment = (
 
 /** Deleting the closing entry opens the card again. */
 export const deleteAdjustment = (adjustmentId: string) =>
-  change(async ({ sql, now, row }) => {
-    const { cardId, reason } = await row('adjustments', adjustmentId);
-    await deleteRow(sql, 'adjustments', adjustmentId);
-    if (reason === 'closed') {
-      await updateRow(sql, 'cards', cardId, {
-        archivedAt: null,
-        updatedAt: now.at,
-      });
-    }
+  change(async tools => {
+    const { cardId, reason } = await tools.row('adjustments', adjustmentId);
+    if (reason === 'closed') await unarchive(tools, cardId);
+    else await deleteRow(tools.sql, 'adjustments', adjustmentId);
   });

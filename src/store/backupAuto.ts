@@ -1,7 +1,7 @@
 import type { Thunk } from '.';
 import { t } from '../i18n';
 import { MINUTE_MS } from '../utils/days';
-import { Refusal } from '../utils/refusal';
+import { messageOf, Refusal } from '../utils/refusal';
 import { sendBackup, type MayReplace } from './backup';
 import { selectAutoBackupIsDue } from './backupDue';
 import { asJob, backupTime, type Job } from './backupJob';
@@ -35,8 +35,7 @@ export const backUpIfDue =
     try {
       await dispatch(asJob('backUp', work));
     } catch (error) {
-      const reason =
-        error instanceof Refusal ? error.message : t('common.failed');
+      const reason = messageOf(error);
       dispatch(backupChanged({ autoFailure: { reason, retryAt } }));
     }
   };

@@ -10,7 +10,7 @@ import { Refusal } from '../utils/refusal';
 import { change, type Change } from './change';
 
 /** Refuses a booking that has a visit: that is changed through the visit. */
-const uncompletedBooking = async ({ sql, row }: Change, id: string) => {
+export const uncompletedBooking = async ({ sql, row }: Change, id: string) => {
   if ((await readBooking(sql, id))?.visitId)
     throw new Refusal(t('invalid.alreadyCompleted'));
   return row('bookings', id);

@@ -1,7 +1,7 @@
 import type { Thunk } from '.';
 import { cancelBookingsAfter } from '../database/bookings';
 import {
-  insertCard,
+  insertCards,
   readFirstEntryDay,
   replaceAlreadyUsed,
   setExpiry,
@@ -25,7 +25,7 @@ import { thenSweep } from './photos';
 
 const add = async ({ sql, now, touch }: Change, input: CardInput) => {
   const rows = newCardRows(input, now);
-  await insertCard(sql, rows);
+  await insertCards(sql, [{ ...rows, topUps: [rows.opening] }]);
   touch(rows.card.id);
   return rows.card.id;
 };
@@ -95,15 +95,17 @@ export const archiveCard = (cardId: string, { cancelBookings = false } = {}) =>
   change(tools => archive(tools, cardId, cancelBookings));
 
 /** A closed card is opened again: its closing entry, refund included, is removed. */
-export const unarchiveCard = (cardId: string) =>
-  change(async ({ sql, now, card }) => {
-    const { closure } = card(cardId);
-    if (closure) await deleteRow(sql, 'adjustments', closure.id);
-    await updateRow(sql, 'cards', cardId, {
-      archivedAt: null,
-      updatedAt: now.at,
-    });
+export const unarchive = async ({ sql, now, card }: Change, cardId: string) => {
+  const { closure } = card(cardId);
+  if (closure) await deleteRow(sql, 'adjustments', closure.id);
+  await updateRow(sql, 'cards', cardId, {
+    archivedAt: null,
+    updatedAt: now.at,
   });
+};
+
+export const unarchiveCard = (cardId: string) =>
+  change(tools => unarchive(tools, cardId));
 
 export const deleteCard = (cardId: string): Thunk =>
   thenSweep(

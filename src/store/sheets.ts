@@ -2,7 +2,7 @@ import type { Thunk } from '.';
 import { checkCapacity } from '../database/capacity';
 import { readCardTotals } from '../database/cardTotals';
 import { readAllHistory } from '../database/entries';
-import { insertRows } from '../database/tables';
+import { insertCards } from '../database/cards';
 import { t } from '../i18n';
 import { cardRows, rowCountOf } from '../sheets/cardRows';
 import { cardsSheet } from '../sheets/cardsSheet';
@@ -94,21 +94,7 @@ export const importCards =
           cardRows(each, now),
         );
         rows.forEach(({ card }) => touch(card.id));
-        await insertRows(
-          sql,
-          'cards',
-          rows.map(({ card }) => card),
-        );
-        await insertRows(
-          sql,
-          'topUps',
-          rows.flatMap(({ topUps }) => topUps),
-        );
-        await insertRows(
-          sql,
-          'adjustments',
-          rows.flatMap(({ adjustments }) => adjustments),
-        );
+        await insertCards(sql, rows);
       }),
     );
 

@@ -1,13 +1,11 @@
 import type { Thunk } from '.';
 import {
   clearOutcome,
-  readBooking,
   readCharge,
   readNearestBooking,
 } from '../database/bookings';
 import { deleteOtherPhotos } from '../database/photos';
 import { deleteRow, insertRows, updateRow } from '../database/tables';
-import { t } from '../i18n';
 import { checkOpenedBy } from '../rules/forms/opening';
 import { readVisitForm } from '../rules/forms/visit';
 import { visitWarning } from '../rules/visitWarning';
@@ -17,6 +15,7 @@ import type { CardTotals } from '../types/views';
 import { addDays, instantOf } from '../utils/days';
 import { newId } from '../utils/ids';
 import { Refusal } from '../utils/refusal';
+import { uncompletedBooking } from './bookings';
 import { change, type Change } from './change';
 import { isPicked, keepPicked } from './photos';
 
@@ -35,16 +34,13 @@ type VisitFacts = Omit<Visit, 'id' | 'cardId' | 'bookingId' | 'createdAt'>;
 
 /** The booking that a new visit completes: the one named, or else one of that day. */
 const bookingFor = async (
-  { sql, now }: Change,
+  tools: Change,
   cardId: string,
   visit: VisitFacts,
   named?: string,
 ) => {
-  if (named) {
-    const booking = await readBooking(sql, named);
-    if (booking?.visitId) throw new Refusal(t('invalid.alreadyCompleted'));
-    return named;
-  }
+  if (named) return (await uncompletedBooking(tools, named)).id;
+  const { sql, now } = tools;
   const startOf = (day: string) => instantOf(day, '00:00', now.zone);
   const thatDay = {
     from: startOf(visit.day),

@@ -1,3 +1,5 @@
+import { t } from '../i18n';
+
 /** What the screen can offer so that the action goes through after all. */
 export type Remedy = 'confirm' | 'book' | 'moveOpening';
 
@@ -19,3 +21,7 @@ export class Refusal extends Error {
 
 export const refusalAt = (field: string, message: string, remedy?: Remedy) =>
   new Refusal(message, { fields: { [field]: message }, remedy });
+
+/** What to tell the user about any failure. */
+export const messageOf = (error: unknown) =>
+  error instanceof Refusal ? error.message : t('common.failed');
